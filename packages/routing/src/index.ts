@@ -1,0 +1,3 @@
+export * from './geometry.js';
+export * from './regionPackage.js';
+export * from './route.js';
