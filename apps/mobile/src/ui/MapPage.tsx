@@ -1,0 +1,124 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+  type EdgeInsets,
+} from 'react-native-safe-area-context';
+
+import { radii, shadows, spacing, useTheme } from '../theme';
+import { MapSheet } from './MapSheet';
+
+const MAX_SIDE_PANEL_WIDTH = 380;
+const MAX_SIDE_PANEL_FRACTION = 0.52;
+
+interface MapPageProps {
+  /** `padding` is the part of the map that the header and the sheet cover. */
+  renderMap: (padding: EdgeInsets) => ReactNode;
+  header: ReactNode;
+  /** Under the header. They do not move the map's camera. */
+  notices?: ReactNode;
+  /** Floating buttons at the lower right. */
+  controls?: ReactNode;
+  /** The sheet's content. */
+  children: ReactNode;
+  details?: ReactNode;
+}
+
+/** A full-bleed map with a header and a sheet; in landscape both form a panel on the left. */
+export function MapPage({
+  renderMap,
+  header,
+  notices,
+  controls,
+  children,
+  details,
+}: MapPageProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  const isLandscape = frame.width > frame.height;
+  const panelWidth = Math.min(MAX_SIDE_PANEL_WIDTH, frame.width * MAX_SIDE_PANEL_FRACTION);
+  const padding = useMemo<EdgeInsets>(
+    () =>
+      isLandscape
+        ? { ...insets, left: insets.left + panelWidth }
+        : { ...insets, top: insets.top + headerHeight, bottom: sheetHeight },
+    [isLandscape, insets, panelWidth, headerHeight, sheetHeight],
+  );
+
+  return (
+    <View style={[styles.page, { backgroundColor: colors.fill }]}>
+      <View style={StyleSheet.absoluteFill}>{renderMap(padding)}</View>
+      <View pointerEvents="box-none" style={[styles.overlay, padding]}>
+        <View pointerEvents="box-none" style={styles.notices}>
+          {notices}
+        </View>
+        <View pointerEvents="box-none" style={styles.controls}>
+          {controls}
+        </View>
+      </View>
+      {isLandscape ? (
+        <View
+          pointerEvents="box-none"
+          style={[
+            styles.panel,
+            { top: insets.top, bottom: insets.bottom, left: insets.left, width: panelWidth },
+          ]}
+        >
+          {header}
+          <View style={[styles.panelCard, { backgroundColor: colors.surface }]}>
+            <ScrollView contentContainerStyle={styles.panelContent}>
+              {children}
+              {details}
+            </ScrollView>
+          </View>
+        </View>
+      ) : (
+        <>
+          <View
+            pointerEvents="box-none"
+            onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+            style={[styles.header, { top: insets.top }]}
+          >
+            {header}
+          </View>
+          <MapSheet details={details} onCollapsedHeightChange={setSheetHeight}>
+            {children}
+          </MapSheet>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden' },
+  header: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+  },
+  overlay: { position: 'absolute', padding: spacing.md },
+  notices: { gap: spacing.sm },
+  controls: {
+    position: 'absolute',
+    right: spacing.md,
+    bottom: spacing.md,
+    gap: spacing.md,
+    alignItems: 'flex-end',
+  },
+  panel: {
+    position: 'absolute',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    padding: spacing.sm,
+  },
+  panelCard: { flexShrink: 1, borderRadius: radii.xl, boxShadow: shadows.floating },
+  panelContent: { gap: spacing.sm, padding: spacing.md },
+});

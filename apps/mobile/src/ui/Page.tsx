@@ -1,0 +1,75 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing, useTheme } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface PageProps {
+  title?: string;
+  /** Shows the back button. A page without one has a large title. */
+  onBack?: () => void;
+  headerAction?: ReactNode;
+  /** Actions at the bottom of the screen, or after the content when that scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A scrolling screen inside the safe area, as one centered column. */
+export function Page({ title, onBack, headerAction, footer, children }: PageProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, safeArea, { backgroundColor: colors.background }]}
+    >
+      <View style={[styles.column, styles.header]}>
+        {onBack && <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />}
+        <View style={styles.title}>
+          {title !== undefined && (
+            <Text variant={onBack ? 'title' : 'largeTitle'} role="heading">
+              {title}
+            </Text>
+          )}
+        </View>
+        {headerAction}
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.column,
+          styles.content,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
+      >
+        {children}
+        {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  title: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md },
+  footer: { marginTop: 'auto', gap: spacing.md },
+});
