@@ -1,0 +1,72 @@
+import { EMPTY_COLLECTION } from '@downwind/core/map';
+import { toLatLon } from '@downwind/routing';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useServices } from '../../hooks/useServices';
+import type { MapPadding } from '../../services/MapRenderer';
+import { useTheme } from '../../theme';
+import { getCameraMove, getCorners, type CameraTarget, type MapSize } from './camera';
+import { createMarkers, type MarkerContent } from './markers';
+import { useOverlaySources, type OverlayContent } from './useOverlaySources';
+import { useStableValue } from './useStableValue';
+
+export type FlightMapProps = MarkerContent &
+  Omit<OverlayContent, keyof MarkerContent> & {
+    accessibilityLabel: string;
+    /** Null leaves the camera to the user. */
+    camera: CameraTarget | null;
+    /** The edges that the banner, the sheet and the safe area cover. */
+    padding?: Partial<MapPadding>;
+    onUserPan: () => void;
+  };
+
+const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** The map of every screen. It renders only when a prop changes in value. */
+export const FlightMap = memo(function FlightMap(props: FlightMapProps): ReactElement {
+  const { accessibilityLabel, camera, route, onUserPan } = props;
+  const { MapView } = useServices().mapRenderer;
+  const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const windowSize = useWindowDimensions();
+  const [measuredSize, setMeasuredSize] = useState<MapSize | null>(null);
+  const overlaySources = useOverlaySources(props);
+  const padding = useStableValue({ ...NO_PADDING, ...props.padding });
+
+  const routeCorners = useMemo(() => getCorners(route?.geometry.map(toLatLon) ?? []), [route]);
+  const target =
+    camera?.mode === 'fit' ? { ...camera, points: [...camera.points, ...routeCorners] } : camera;
+  const move = target && getCameraMove(target, padding, measuredSize ?? windowSize);
+  const cameraMove = useStableValue(move && isMotionReduced ? { ...move, durationMs: 0 } : move);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that is covered by another one can be laid out with no size.
+    if (layout.height > 0) setMeasuredSize({ width: layout.width, height: layout.height });
+  }
+
+  return (
+    <View
+      role="region"
+      aria-label={accessibilityLabel}
+      style={StyleSheet.absoluteFill}
+      onLayout={handleLayout}
+    >
+      <MapView
+        theme={theme.scheme}
+        sources={{
+          ...overlaySources,
+          regionLines: EMPTY_COLLECTION,
+          regionPlaces: EMPTY_COLLECTION,
+        }}
+        markers={createMarkers(props, isMotionReduced)}
+        camera={cameraMove}
+        padding={padding}
+        onUserPan={onUserPan}
+        onViewportChange={() => undefined}
+      />
+    </View>
+  );
+}, isEqual);

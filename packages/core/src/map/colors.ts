@@ -1,0 +1,63 @@
+export type MapTheme = 'day' | 'night';
+
+const DAY_COLORS = {
+  land: '#F3F1E8',
+  field: '#F0EDDA',
+  fieldBoundary: '#E4DFC6',
+  meadow: '#E2ECCF',
+  wood: '#C5DDB5',
+  town: '#E9E6E1',
+  building: '#D9D4CC',
+  water: '#A9D0EC',
+  road: '#FFFFFF',
+  roadCasing: '#D5D0C4',
+  majorRoad: '#FCE3A0',
+  majorRoadCasing: '#E3C575',
+  motorway: '#F9CE80',
+  track: '#A98A5B',
+  railway: '#B4B2AE',
+  label: '#444B57',
+  roadLabel: '#5F6673',
+  labelHalo: '#FFFFFF',
+  route: '#2563EB',
+  routeCasing: '#FFFFFF',
+  unpavedRoute: '#FFFFFF',
+  restrictedRoute: '#E08A00',
+  offNetwork: '#D62828',
+  flightPath: '#FF6A00',
+  flightPathCasing: '#FFFFFF',
+  drift: '#111111',
+};
+
+export type MapColors = typeof DAY_COLORS;
+
+const NIGHT_COLORS: MapColors = {
+  land: '#14171C',
+  field: '#181B20',
+  fieldBoundary: '#1F2329',
+  meadow: '#16201B',
+  wood: '#14271D',
+  town: '#1D2026',
+  building: '#282C34',
+  water: '#14293D',
+  road: '#3D434E',
+  roadCasing: '#111317',
+  majorRoad: '#5C5640',
+  majorRoadCasing: '#111317',
+  motorway: '#74643F',
+  track: '#7C6A4C',
+  railway: '#3A3E46',
+  label: '#C9CED8',
+  roadLabel: '#A1A7B3',
+  labelHalo: '#14171C',
+  route: '#4C8DFF',
+  routeCasing: '#0B1B3A',
+  unpavedRoute: '#FFFFFF',
+  restrictedRoute: '#F5A524',
+  offNetwork: '#F04444',
+  flightPath: '#FF6A00',
+  flightPathCasing: '#14171C',
+  drift: '#F5F5F5',
+};
+
+export const MAP_COLORS: Record<MapTheme, MapColors> = { day: DAY_COLORS, night: NIGHT_COLORS };
