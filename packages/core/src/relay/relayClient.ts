@@ -1,6 +1,6 @@
 import type { Route, RouteRequest } from '@downwind/routing/route';
 import createClient from 'openapi-fetch';
-import type { paths } from '../api.generated';
+import type { components, paths } from '../api.generated';
 import type { Clock } from '../clock';
 import { createResponseError, hasField, RelayError } from './relayError';
 import type { CreatedShare, DownloadableRegion, PositionFix, ShareSnapshot } from './types';
@@ -24,18 +24,20 @@ export interface RelayClientOptions {
   clock: Clock;
 }
 
-interface FetchResult<Body> {
-  data?: Body;
+type Schemas = components['schemas'];
+
+interface FetchResult {
+  data?: unknown;
   error?: unknown;
   response: Response;
 }
 
-type SendRequest<Body> = (signal: AbortSignal) => Promise<FetchResult<Body>>;
+type SendRequest = (signal: AbortSignal) => Promise<FetchResult>;
 
 export function createRelayClient({ baseUrl, fetch, clock }: RelayClientOptions): RelayClient {
   const client = createClient<paths>({ baseUrl, fetch });
 
-  function sendWithTimeout<Body>(sendRequest: SendRequest<Body>): Promise<FetchResult<Body>> {
+  function sendWithTimeout(sendRequest: SendRequest): Promise<FetchResult> {
     return new Promise((resolve, reject) => {
       const controller = new AbortController();
       const cancelTimer = clock.startTimer(() => {
@@ -50,17 +52,20 @@ export function createRelayClient({ baseUrl, fetch, clock }: RelayClientOptions)
     });
   }
 
-  /** `requiredField` distinguishes the relay's body from a captive portal's JSON. */
+  /**
+   * `requiredField` distinguishes the relay's body from a captive portal's JSON. `Body` is named
+   * by the caller, because openapi-fetch's inferred type widens tuples to arrays.
+   */
   async function requestJson<Body>(
-    requiredField: string,
-    sendRequest: SendRequest<Body>,
+    requiredField: keyof Body & string,
+    sendRequest: SendRequest,
   ): Promise<Body> {
     const { data, error, response } = await sendWithTimeout(sendRequest);
-    if (hasField(data, requiredField)) return data;
+    if (hasField(data, requiredField)) return data as Body;
     throw createResponseError(response.status, error);
   }
 
-  async function requestNoContent(sendRequest: SendRequest<unknown>): Promise<void> {
+  async function requestNoContent(sendRequest: SendRequest): Promise<void> {
     const { error, response } = await sendWithTimeout(sendRequest);
     const isRelayResponse = response.status === 204 && !response.redirected;
     if (!isRelayResponse) throw createResponseError(response.status, error);
@@ -68,7 +73,9 @@ export function createRelayClient({ baseUrl, fetch, clock }: RelayClientOptions)
 
   return {
     createShare: (id) =>
-      requestJson('writeToken', (signal) => client.POST('/shares', { body: { id }, signal })),
+      requestJson<CreatedShare>('writeToken', (signal) =>
+        client.POST('/shares', { body: { id }, signal }),
+      ),
 
     postFix: (fix, writeToken) =>
       requestNoContent((signal) =>
@@ -90,15 +97,19 @@ export function createRelayClient({ baseUrl, fetch, clock }: RelayClientOptions)
       ),
 
     getShare: (id) =>
-      requestJson('serverTime', (signal) =>
+      requestJson<ShareSnapshot>('serverTime', (signal) =>
         client.GET('/shares/{id}', { params: { path: { id } }, signal }),
       ),
 
     getRoute: (request) =>
-      requestJson('maneuvers', (signal) => client.POST('/route', { body: request, signal })),
+      requestJson<Schemas['Route']>('maneuvers', (signal) =>
+        client.POST('/route', { body: request, signal }),
+      ),
 
     async listRegions() {
-      const body = await requestJson('regions', (signal) => client.GET('/regions', { signal }));
+      const body = await requestJson<Schemas['RegionList']>('regions', (signal) =>
+        client.GET('/regions', { signal }),
+      );
       return body.regions;
     },
 
