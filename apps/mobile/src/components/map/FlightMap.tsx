@@ -5,7 +5,7 @@ import isEqual from 'react-fast-compare';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks/AppContext';
 import type { MapPadding } from '../../services/MapRenderer';
 import { useTheme } from '../../theme';
 import { getCameraMove, getCorners, type CameraTarget, type MapSize } from './camera';
