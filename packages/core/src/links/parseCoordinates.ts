@@ -27,6 +27,9 @@ const QUERY_PATTERN = new RegExp(`[?&](?:q|query|destination|daddr|coordinate)=$
 const GEO_URI_PATTERN = new RegExp(String.raw`\bgeo:(?!0,0\?)${URI_PAIR}`, 'i');
 const URI_PATTERN = /\b(?:https?|geo):\S+/gi;
 
+const LATITUDE_LABEL_PATTERN = /\blat(?:itude)?[.:=\s]*(-)?(?=\d)/gi;
+const LONGITUDE_LABEL_PATTERN = /\b(?:lng|lon|long|longitude)[.:=\s]*(-)?(?=\d)/gi;
+
 const WORD_CHARACTER = '[A-Za-zÀ-ž]';
 const HEMISPHERE = `(?:(?<!${WORD_CHARACTER}'?)([NSEWOKGDB])(?!${WORD_CHARACTER}))?`;
 const SEXAGESIMAL = String.raw`\d{1,3}° ?\d{1,2}(?:[.,]\d+)?'(?: ?\d{1,2}(?:[.,]\d+)?")?`;
@@ -55,13 +58,15 @@ export function parseCoordinates(text: string): CoordinatesResult | null {
   return otherMatch ? AMBIGUOUS : parsePair(match);
 }
 
-/** Replaces the typographic characters that keyboards and web pages substitute. */
+/** Replaces typographic characters with ASCII, and axis labels with hemisphere letters. */
 function normalizeText(text: string): string {
   return text
     .replace(/[−–]/g, '-')
     .replace(/[′’]/g, "'")
     .replace(/[″”]|''/g, '"')
     .replace(/\s*[°º˚]/g, '°')
+    .replace(LATITUDE_LABEL_PATTERN, (_label, minus) => (minus ? ' S' : ' N'))
+    .replace(LONGITUDE_LABEL_PATTERN, (_label, minus) => (minus ? ' W' : ' E'))
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -11,7 +11,7 @@ import {
   type Movement,
 } from './fix';
 
-/** Chosen with benchmarks/drift. */
+/** In benchmarks/drift, shorter windows score about the same and longer ones worse. */
 export const DRIFT_WINDOW_MS = 30_000;
 
 export type TrailPoint = Pick<PositionFix, 'lat' | 'lon' | 'recordedAt'>;
