@@ -1,0 +1,57 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import type { INestApplication } from '@nestjs/common';
+import { IoAdapter } from '@nestjs/platform-socket.io';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import pg from 'pg';
+import type { Server, ServerOptions } from 'socket.io';
+import { logError } from '../common/error-log.js';
+import { MAX_ROOMS_PER_SOCKET } from '../common/limits.js';
+import { POOL_OPTIONS } from './pool-options.js';
+
+const POOL_SIZE = 4;
+const POOL_END_TIMEOUT_MS = 2_000;
+
+function logAdapterError(error: unknown): void {
+  logError('Socket.IO adapter failed', error);
+}
+
+/**
+ * The adapter checks out one client for LISTEN, and neither handles its errors nor releases it when
+ * its connection ends. Without the listeners below, an outage would end the process, or leak one of
+ * the pool's clients.
+ */
+function createAdapterPool(databaseUrl: string): pg.Pool {
+  const pool = new pg.Pool({ ...POOL_OPTIONS, connectionString: databaseUrl, max: POOL_SIZE });
+  const checkedOutClients = new WeakSet<pg.PoolClient>();
+  pool.on('error', logAdapterError);
+  pool.on('acquire', (client) => checkedOutClients.add(client));
+  pool.on('release', (_error, client) => checkedOutClients.delete(client));
+  pool.on('connect', (client) => {
+    client.on('error', logAdapterError);
+    client.on('end', () => {
+      if (checkedOutClients.has(client)) client.release(true);
+    });
+  });
+  return pool;
+}
+
+/** Connects the Socket.IO servers of all instances on one database through LISTEN and NOTIFY. */
+export class PostgresIoAdapter extends IoAdapter {
+  private readonly pool: pg.Pool;
+
+  constructor(app: INestApplication, databaseUrl: string) {
+    // One socket occupies at most one database connection, and is closed if it floods the queue.
+    super(app, { maxConcurrentMessages: 1, maxWaitingMessages: 2 * MAX_ROOMS_PER_SOCKET });
+    this.pool = createAdapterPool(databaseUrl);
+  }
+
+  override createIOServer(port: number | undefined, options?: Partial<ServerOptions>): Server {
+    const server = super.createIOServer(port, options);
+    return server.adapter(createAdapter(this.pool, { errorHandler: logAdapterError }));
+  }
+
+  override async dispose(): Promise<void> {
+    // The adapter never releases a client that finishes connecting after it has closed.
+    await Promise.race([this.pool.end(), delay(POOL_END_TIMEOUT_MS, null, { ref: false })]);
+  }
+}

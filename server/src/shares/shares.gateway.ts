@@ -1,0 +1,99 @@
+import {
+  ConnectedSocket,
+  MessageBody,
+  type OnGatewayInit,
+  SubscribeMessage,
+  WebSocketGateway,
+  WebSocketServer,
+} from '@nestjs/websockets';
+import type { Server, Socket } from 'socket.io';
+import { toApiError } from '../common/api-error.filter.js';
+import type { ApiErrorCode } from '../common/api-error.js';
+import { MAX_ROOMS_PER_SOCKET, MAX_SOCKET_MESSAGE_BYTES } from '../common/limits.js';
+import { type PositionFix, shareIdSchema, type ShareSnapshot } from './shares.dto.js';
+import { SharesService } from './shares.service.js';
+
+const ROOM_PREFIX = 'share:';
+
+interface ViewerEvents {
+  fix(fix: PositionFix): void;
+  ended(event: { shareId: string }): void;
+}
+
+interface InstanceEvents {
+  fix(fix: PositionFix): void;
+}
+
+@WebSocketGateway({
+  cors: { origin: '*' },
+  maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES,
+  serveClient: false,
+})
+export class SharesGateway implements OnGatewayInit {
+  @WebSocketServer()
+  private readonly server!: Server<object, ViewerEvents, InstanceEvents>;
+
+  constructor(private readonly sharesService: SharesService) {}
+
+  afterInit(): void {
+    // A cluster-wide broadcast would hold back this instance's viewers until PostgreSQL has
+    // answered the NOTIFY, so they are served first and the other instances separately.
+    this.sharesService.savedFixes.subscribe((fix) => {
+      this.emitFix(fix);
+      this.server.serverSideEmit('fix', fix);
+    });
+    this.server.on('fix', (fix) => this.emitFix(fix));
+    this.sharesService.endedShareIds.subscribe((shareId) => this.closeRoom(shareId));
+  }
+
+  /** The return value is the acknowledgement. */
+  @SubscribeMessage('join')
+  async joinShare(
+    @ConnectedSocket() socket: Socket,
+    @MessageBody() message: unknown,
+  ): Promise<ShareSnapshot | { code: ApiErrorCode }> {
+    const { data: shareId } = shareIdSchema.safeParse(message);
+    if (!shareId) return { code: 'share_not_found' };
+    const room = ROOM_PREFIX + shareId;
+    // Socket.IO also puts each socket in a room of its own.
+    const joinedRoomCount = socket.rooms.size - 1;
+    if (!socket.rooms.has(room) && joinedRoomCount >= MAX_ROOMS_PER_SOCKET) {
+      return { code: 'rate_limited' };
+    }
+    // Joining before reading leaves no gap in which a fix could be missed.
+    await socket.join(room);
+    try {
+      return await this.sharesService.getSnapshot(shareId);
+    } catch (error) {
+      const { code } = toApiError(error);
+      // After any other error the socket stays, and receives fixes once the database is back.
+      if (code === 'share_not_found') await socket.leave(room);
+      return { code };
+    }
+  }
+
+  @SubscribeMessage('leave')
+  async leaveShare(
+    @ConnectedSocket() socket: Socket,
+    @MessageBody() shareId: unknown,
+  ): Promise<void> {
+    if (typeof shareId === 'string') await socket.leave(ROOM_PREFIX + shareId);
+  }
+
+  /** Shares that have a viewer on this instance. */
+  getWatchedShareIds(): string[] {
+    return [...this.server.sockets.adapter.rooms.keys()]
+      .filter((room) => room.startsWith(ROOM_PREFIX))
+      .map((room) => room.slice(ROOM_PREFIX.length));
+  }
+
+  private emitFix(fix: PositionFix): void {
+    this.server.local.to(ROOM_PREFIX + fix.shareId).emit('fix', fix);
+  }
+
+  private closeRoom(shareId: string): void {
+    const room = ROOM_PREFIX + shareId;
+    this.server.local.to(room).emit('ended', { shareId });
+    this.server.local.in(room).socketsLeave(room);
+  }
+}
