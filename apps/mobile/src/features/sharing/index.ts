@@ -1,0 +1,13 @@
+export { createSharingFeature, type SharingFeature } from './createSharingFeature';
+export { getOwnDrift } from './drift';
+export { getFlightDurationS, type Flight } from './flight/flight';
+export { getBandMovement, isInBand, type WindBand } from './flight/windBands';
+export { getBestSample } from './instruments';
+export {
+  selectActiveShare,
+  selectHasFinishedFlight,
+  selectIsSharing,
+  type ActiveShare,
+  type RegistrationFailure,
+  type SharingState,
+} from './sharingState';

@@ -1,0 +1,91 @@
+import type { PositionFix } from '@downwind/core';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { EMPTY_FLIGHT, type Flight } from './flight/flight';
+import { getBestSample, NO_INSTRUMENTS, type Instruments } from './instruments';
+
+export interface ActiveShare {
+  status: 'active';
+  id: string;
+  link: string;
+  /** On the relay's clock. */
+  expiresAtMs: number;
+  /** Relay time minus device time. */
+  clockOffsetMs: number;
+  isLanded: boolean;
+}
+
+export type RegistrationFailure = 'unreachable' | 'rateLimited' | 'unavailable';
+
+export type Share =
+  | ActiveShare
+  | { status: 'idle' | 'creating' | 'stopped' | 'expired' }
+  | { status: 'failed'; cause: RegistrationFailure };
+
+/** A stopped share whose deletion the relay has not confirmed. */
+export type PendingDeletion = Pick<ActiveShare, 'id' | 'expiresAtMs' | 'clockOffsetMs'>;
+
+export interface UploadState {
+  /** `waiting` until the first upload has succeeded or failed. */
+  status: 'waiting' | 'sending' | 'queued';
+  /** On the relay's clock. */
+  lastUploadTimeMs: number | null;
+}
+
+export interface SharingState {
+  share: Share;
+  upload: UploadState;
+  instruments: Instruments;
+  isGpsLost: boolean;
+  batteryPercent: number | null;
+  /** The active share's flight, or the previous one's until it is deleted. */
+  flight: Flight;
+  pendingDeletions: PendingDeletion[];
+  hasDeletionFailed: boolean;
+}
+
+export type SharingStore = StoreApi<SharingState>;
+
+export const INITIAL_SHARING_STATE: SharingState = {
+  share: { status: 'idle' },
+  upload: { status: 'waiting', lastUploadTimeMs: null },
+  instruments: NO_INSTRUMENTS,
+  isGpsLost: false,
+  batteryPercent: null,
+  flight: EMPTY_FLIGHT,
+  pendingDeletions: [],
+  hasDeletionFailed: false,
+};
+
+/** True from the tap on, before the relay has answered. */
+export function selectIsSharing({ share }: SharingState): boolean {
+  return share.status === 'creating' || share.status === 'active';
+}
+
+export function selectActiveShare({ share }: SharingState): ActiveShare | null {
+  return share.status === 'active' ? share : null;
+}
+
+/** Whether a share has ended and left a path to summarize. */
+export function selectHasFinishedFlight(state: SharingState): boolean {
+  return !selectIsSharing(state) && state.flight.pointCount > 1;
+}
+
+/** The fix that the crew should have now. Null without an active share or a position. */
+export function getCurrentFix(state: SharingState): PositionFix | null {
+  const share = selectActiveShare(state);
+  const sample = getBestSample(state.instruments);
+  if (!share || !sample) return null;
+  return {
+    shareId: share.id,
+    lat: sample.lat,
+    lon: sample.lon,
+    altM: sample.altM,
+    speedMs: sample.speedMs,
+    courseDeg: state.instruments.trackDeg,
+    accuracyM: sample.accuracyM,
+    recordedAt: new Date(sample.timestampMs + share.clockOffsetMs).toISOString(),
+    isLanded: share.isLanded,
+    batteryPercent: state.batteryPercent ?? undefined,
+  };
+}
