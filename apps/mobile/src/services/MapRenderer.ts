@@ -1,5 +1,5 @@
 import type { MapSourceId, MapTheme } from '@downwind/core/map';
-import type { BoundingBox, LatLon } from '@downwind/routing';
+import type { LatLon } from '@downwind/routing';
 import type { FeatureCollection } from 'geojson';
 import type { ComponentType, ReactElement } from 'react';
 
@@ -44,7 +44,6 @@ export interface MapMarker {
 }
 
 export interface MapViewport {
-  bounds: BoundingBox;
   center: LatLon;
   zoom: number;
 }

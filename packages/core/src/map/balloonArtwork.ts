@@ -57,3 +57,6 @@ export function getBalloonPaths(palette: BalloonPalette): ArtworkPath[] {
     { d: BASKET_PATH, fill: palette.basket, ...noStroke },
   ];
 }
+
+/** The ring that spreads from a live balloon's position, fading out from `opacity`. */
+export const MARKER_PULSE = { radius: 30, opacity: 0.5, durationMs: 1800 };

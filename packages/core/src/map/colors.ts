@@ -10,7 +10,7 @@ const DAY_COLORS = {
   building: '#D9D4CC',
   water: '#A9D0EC',
   road: '#FFFFFF',
-  roadCasing: '#D5D0C4',
+  roadCasing: '#CDC8BC',
   majorRoad: '#FCE3A0',
   majorRoadCasing: '#E3C575',
   motorway: '#F9CE80',
