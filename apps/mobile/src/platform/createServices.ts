@@ -1,0 +1,51 @@
+import { systemClock } from '@downwind/core';
+import { createShareSocketFactory } from '@downwind/core/socket';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+
+import type { Services } from '../services/Services';
+import type { BuildSettings } from './buildSettings';
+import { clipboard } from './clipboard';
+import { createExpoDevice } from './expoDevice';
+import { createExpoRegionStorage } from './expoRegionStorage';
+import { flightPathFile } from './flightPathFile';
+import { linkHandler } from './linkHandler';
+import {
+  createExpoLocationProvider,
+  type ExpoLocationProvider,
+} from './location/expoLocationProvider';
+import { createMapboxRenderer } from './mapbox';
+import { secureStorage } from './secureStorage';
+import { shareSheet } from './shareSheet';
+import { createExpoSpeechOutput } from './speech/expoSpeechOutput';
+
+/** A warning, because losing signal is routine and `console.error` covers a development build's UI. */
+function logError(error: unknown): void {
+  console.warn(error);
+}
+
+export function createServices(): Services & { locationProvider: ExpoLocationProvider } {
+  const { version, extra } = Constants.expoConfig ?? {};
+  if (!version || !extra) throw new Error('The embedded app configuration has no version or extra');
+  const { apiUrl, mapboxAccessToken, bundledPackage } = extra as BuildSettings;
+
+  return {
+    apiUrl,
+    appVersion: version,
+    clock: systemClock,
+    fetch,
+    createShareSocket: createShareSocketFactory(apiUrl),
+    locationProvider: createExpoLocationProvider(logError),
+    speechOutput: createExpoSpeechOutput(logError),
+    storage: AsyncStorage,
+    secureStorage,
+    flightPathFile,
+    regionStorage: createExpoRegionStorage(bundledPackage),
+    linkHandler,
+    clipboard,
+    shareSheet,
+    device: createExpoDevice(logError),
+    mapRenderer: createMapboxRenderer(mapboxAccessToken),
+    logError,
+  };
+}

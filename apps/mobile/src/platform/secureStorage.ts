@@ -1,0 +1,19 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { KeyValueStorage } from '../services/KeyValueStorage';
+
+/** The default is unreadable while the phone is locked, and moves to another phone in a backup. */
+const OPTIONS: SecureStore.SecureStoreOptions = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+/** SecureStore accepts only letters, digits, ".", "-" and "_" in a key. */
+function escapeKey(key: string): string {
+  return key.replace(/[^A-Za-z0-9.-]/g, (character) => `_${character.charCodeAt(0)}_`);
+}
+
+export const secureStorage: KeyValueStorage = {
+  getItem: (key) => SecureStore.getItemAsync(escapeKey(key), OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(escapeKey(key), value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(escapeKey(key), OPTIONS),
+};

@@ -1,0 +1,46 @@
+import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
+
+import type { SpeechOutput } from '../../services/SpeechOutput';
+import { createAudioSession } from './audioSession';
+
+/** On Android expo-speech calls `Locale(String)`, which takes a bare language code. */
+function getSpeechLanguage(languageTag: string): string {
+  return Platform.OS === 'android' ? languageTag.replace(/-.*/, '') : languageTag;
+}
+
+export function createExpoSpeechOutput(logError: (error: unknown) => void): SpeechOutput {
+  const audioSession = createAudioSession();
+  /** Incremented by each `speak` and `stop`, so that an earlier call can tell it was superseded. */
+  let latestCallId = 0;
+
+  function releaseAudioSession(callId: number): void {
+    if (callId === latestCallId) audioSession.deactivate().catch(logError);
+  }
+
+  return {
+    async speak(text, languageTag) {
+      const callId = ++latestCallId;
+      // expo-speech would queue this utterance behind a stale one.
+      await Speech.stop();
+      // Activation fails during a phone call; the system then decides whether speech is audible.
+      await audioSession.activate().catch(logError);
+      if (callId !== latestCallId) return;
+      Speech.speak(text, {
+        language: getSpeechLanguage(languageTag),
+        onDone: () => releaseAudioSession(callId),
+        onStopped: () => releaseAudioSession(callId),
+        onError: () => {
+          logError(new Error(`Speech synthesis failed for language ${languageTag}`));
+          releaseAudioSession(callId);
+        },
+      });
+    },
+
+    async stop() {
+      const callId = ++latestCallId;
+      await Speech.stop();
+      releaseAudioSession(callId);
+    },
+  };
+}
