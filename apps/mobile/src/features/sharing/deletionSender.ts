@@ -1,8 +1,8 @@
-import { getRelayTimeMs, isRelayError, RelayError, type RelayClient } from '@downwind/core';
+import { isRelayError, RelayError, type RelayClient } from '@downwind/core';
 
 import type { Services } from '../../services/Services';
 import { createPeriodicTask, type PeriodicTask } from './periodicTask';
-import type { PendingDeletion, SharingStore } from './sharingState';
+import { getRemainingMs, type PendingDeletion, type SharingStore } from './sharingState';
 import type { WriteTokens } from './writeTokens';
 
 export const DELETION_RETRY_INTERVAL_MS = 10_000;
@@ -19,7 +19,7 @@ export function createDeletionSender(dependencies: DeletionSenderDependencies): 
 
   /** Returns false if another attempt is needed. */
   async function sendDeletion(deletion: PendingDeletion): Promise<boolean> {
-    if (getRelayTimeMs(clock, deletion) >= deletion.expiresAtMs) return true;
+    if (getRemainingMs(deletion, clock.getTimeMs()) === 0) return true;
     try {
       const writeToken = await writeTokens.getToken(deletion.id);
       if (writeToken !== null) await relay.deleteShare(deletion.id, writeToken);

@@ -2,7 +2,6 @@ import {
   buildShareLink,
   generateShareId,
   getClockOffsetMs,
-  getRelayTimeMs,
   isRelayError,
   RelayError,
   type RelayClient,
@@ -10,6 +9,7 @@ import {
 
 import type { Services } from '../../services/Services';
 import {
+  getRemainingMs,
   INITIAL_SHARING_STATE,
   selectActiveShare,
   selectIsSharing,
@@ -111,8 +111,8 @@ export function createShareLifecycle(dependencies: ShareLifecycleDependencies): 
   async function checkExpiry(): Promise<void> {
     const share = selectActiveShare(store.getState());
     if (!share) return;
-    const remainingMs = share.expiresAtMs - getRelayTimeMs(clock, share);
-    if (remainingMs <= 0) return expireShare();
+    const remainingMs = getRemainingMs(share, clock.getTimeMs());
+    if (remainingMs === 0) return expireShare();
     cancelExpiryTimer?.();
     cancelExpiryTimer = clock.startTimer(() => void checkExpiry(), remainingMs);
   }

@@ -1,17 +1,20 @@
-import type { PositionFix } from '@downwind/core';
+import { SHARE_LIFETIME_MS, type PositionFix } from '@downwind/core';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { EMPTY_FLIGHT, type Flight } from './flight/flight';
 import { getBestSample, NO_INSTRUMENTS, type Instruments } from './instruments';
 
-export interface ActiveShare {
-  status: 'active';
-  id: string;
-  link: string;
+interface ShareExpiry {
   /** On the relay's clock. */
   expiresAtMs: number;
   /** Relay time minus device time. */
   clockOffsetMs: number;
+}
+
+export interface ActiveShare extends ShareExpiry {
+  status: 'active';
+  id: string;
+  link: string;
   isLanded: boolean;
 }
 
@@ -23,11 +26,13 @@ export type Share =
   | { status: 'failed'; cause: RegistrationFailure };
 
 /** A stopped share whose deletion the relay has not confirmed. */
-export type PendingDeletion = Pick<ActiveShare, 'id' | 'expiresAtMs' | 'clockOffsetMs'>;
+export interface PendingDeletion extends ShareExpiry {
+  id: string;
+}
 
-export interface UploadState {
-  /** `waiting` until the first upload has succeeded or failed. */
-  status: 'waiting' | 'sending' | 'queued';
+interface UploadState {
+  /** `queued` from a failed upload until the next successful one. */
+  status: 'sending' | 'queued';
   /** On the relay's clock. */
   lastUploadTimeMs: number | null;
 }
@@ -48,7 +53,7 @@ export type SharingStore = StoreApi<SharingState>;
 
 export const INITIAL_SHARING_STATE: SharingState = {
   share: { status: 'idle' },
-  upload: { status: 'waiting', lastUploadTimeMs: null },
+  upload: { status: 'sending', lastUploadTimeMs: null },
   instruments: NO_INSTRUMENTS,
   isGpsLost: false,
   batteryPercent: null,
@@ -69,6 +74,26 @@ export function selectActiveShare({ share }: SharingState): ActiveShare | null {
 /** Whether a share has ended and left a path to summarize. */
 export function selectHasFinishedFlight(state: SharingState): boolean {
   return !selectIsSharing(state) && state.flight.pointCount > 1;
+}
+
+/** A text message helps when data does not get through, and to report the landing site. */
+export function selectOffersTextMessage(state: SharingState): boolean {
+  const isUseful = state.upload.status === 'queued' || selectActiveShare(state)?.isLanded === true;
+  return isUseful && state.instruments.latestSample !== null;
+}
+
+/** `deleting` during the first attempt, `pending` after a failed one. */
+export function selectDeletionStatus(
+  state: SharingState,
+): 'deleting' | 'pending' | 'deleted' | null {
+  if (state.pendingDeletions.length > 0) return state.hasDeletionFailed ? 'pending' : 'deleting';
+  return state.share.status === 'stopped' ? 'deleted' : null;
+}
+
+/** From 4 h down to 0. */
+export function getRemainingMs(share: ShareExpiry, deviceTimeMs: number): number {
+  const remainingMs = share.expiresAtMs - (deviceTimeMs + share.clockOffsetMs);
+  return Math.min(SHARE_LIFETIME_MS, Math.max(0, remainingMs));
 }
 
 /** The fix that the crew should have now. Null without an active share or a position. */

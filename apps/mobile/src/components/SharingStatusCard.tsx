@@ -1,0 +1,122 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import RouteIcon from 'lucide-react-native/icons/route';
+import X from 'lucide-react-native/icons/x';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  selectDeletionStatus,
+  selectHasFinishedFlight,
+  type ActiveShare,
+} from '../features/sharing';
+import { useFeatures } from '../hooks';
+import { spacing, useTheme } from '../theme';
+import { Card, IconButton, IconDisc, ListRow } from '../ui';
+import { DeletionNotice } from './pilot/DeletionNotice';
+import { useCountdown } from './pilot/useCountdown';
+import { useFlightTimes } from './pilot/useFlightTimes';
+import { useSharingState } from './pilot/useSharingState';
+import { useUploadStatus } from './pilot/useUploadStatus';
+
+interface SharingStatusCardProps {
+  onOpenShare: () => void;
+  onOpenSummary: () => void;
+}
+
+/** On Home: the running share, or what the last one left behind. Empty if there is nothing. */
+export function SharingStatusCard({
+  onOpenShare,
+  onOpenSummary,
+}: SharingStatusCardProps): ReactElement {
+  const { t } = useTranslation('pilot');
+  const { sharing } = useFeatures();
+  const share = useSharingState((state) => state.share);
+  const isDeletionPending = useSharingState(selectDeletionStatus) === 'pending';
+  const hasFlight = useSharingState(selectHasFinishedFlight);
+
+  return (
+    <>
+      {share.status === 'active' && <ActiveShareRow share={share} onPress={onOpenShare} />}
+      {share.status === 'creating' && (
+        <StatusRow
+          title={t('creating.title')}
+          leading={<IconDisc icon={RadioTower} tone="info" />}
+          onPress={onOpenShare}
+        />
+      )}
+      {share.status === 'expired' && (
+        <StatusRow
+          title={t('ended.expired')}
+          leading={<IconDisc icon={Hourglass} tone="danger" />}
+          onPress={onOpenShare}
+          action={
+            <IconButton
+              variant="plain"
+              icon={X}
+              label={t('home.dismiss')}
+              onPress={sharing.dismissExpiry}
+            />
+          }
+        />
+      )}
+      {isDeletionPending && <DeletionNotice />}
+      {hasFlight && <LastFlightRow onPress={onOpenSummary} />}
+    </>
+  );
+}
+
+function ActiveShareRow({
+  share,
+  onPress,
+}: {
+  share: ActiveShare;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation('pilot');
+  const { label, tone } = useUploadStatus();
+  const countdown = useCountdown(share);
+  return (
+    <StatusRow
+      title={t('home.sharing')}
+      subtitle={t('countdown.statusLine', { status: label, countdown })}
+      leading={<IconDisc icon={RadioTower} tone={tone} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function LastFlightRow({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation('pilot');
+  const times = useFlightTimes(useSharingState((state) => state.flight));
+  return (
+    <StatusRow
+      title={t('home.lastFlight')}
+      subtitle={times}
+      leading={<IconDisc icon={RouteIcon} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function StatusRow({
+  action,
+  ...rowProps
+}: ComponentProps<typeof ListRow> & { action?: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        {...rowProps}
+        trailing={!action && <ChevronRight size={20} color={colors.textSecondary} />}
+      />
+      {action}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
+});

@@ -1,0 +1,58 @@
+import { SHARE_LIFETIME_MS } from '@downwind/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getRemainingMs, type ActiveShare } from '../../features/sharing';
+import { useFormatter, useTimeMs } from '../../hooks';
+import { spacing } from '../../theme';
+import { Badge, Card, Label, ProgressBar, Text } from '../../ui';
+import { useCountdown } from './useCountdown';
+import { useSharingState } from './useSharingState';
+import { useUploadStatus } from './useUploadStatus';
+
+export function ShareCountdown({ share }: { share: ActiveShare }): ReactElement {
+  const { t } = useTranslation('pilot');
+  const { formatClockTime } = useFormatter();
+  const status = useUploadStatus();
+  const countdown = useCountdown(share);
+  const remainingFraction = getRemainingMs(share, useTimeMs()) / SHARE_LIFETIME_MS;
+  const lastUploadTimeMs = useSharingState((state) => state.upload.lastUploadTimeMs);
+
+  const lastUpload =
+    lastUploadTimeMs === null
+      ? t('countdown.noUpload')
+      : t('countdown.lastUpload', { time: formatClockTime(lastUploadTimeMs, 'seconds') });
+  const deletion = t('countdown.deletedAt', { time: formatClockTime(share.expiresAtMs) });
+
+  return (
+    <Card variant="ink" style={styles.card}>
+      <View>
+        <View style={styles.header}>
+          <Label color="onInkSecondary">{t('countdown.endsIn')}</Label>
+          <Badge {...status} />
+        </View>
+        <Text role="timer" variant="countdown" color="onInk" numberOfLines={1} adjustsFontSizeToFit>
+          {countdown}
+        </Text>
+      </View>
+      <ProgressBar
+        label={t('countdown.timeLeft')}
+        fraction={remainingFraction}
+        trackColor="inkRaised"
+      />
+      <Text variant="caption" color="onInkSecondary">{`${lastUpload} · ${deletion}`}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xl },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});
