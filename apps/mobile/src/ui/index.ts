@@ -23,3 +23,4 @@ export * from './StatusCapsule';
 export * from './Text';
 export * from './Tile';
 export * from './Touchable';
+export * from './TextField';

@@ -1,0 +1,2 @@
+export * from './createLocationFeature';
+export type { LocationAccess } from './locationAccess';

@@ -1,0 +1,10 @@
+import 'i18next';
+
+import type { resources } from '../locales';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: (typeof resources)['en'];
+  }
+}
