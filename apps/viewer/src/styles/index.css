@@ -1,0 +1,4 @@
+@import './tokens.css';
+@import './layout.css';
+@import './panel.css';
+@import './stage.css';
