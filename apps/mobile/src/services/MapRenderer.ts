@@ -31,7 +31,7 @@ export interface MapMarker {
   point: LatLon;
   /** Duration of the move from the previous `point`; 0 jumps. */
   glideMs: number;
-  /** A static picture of `width` by `height` points. Renderers may cache it by `imageId`. */
+  /** `width` by `height` points. */
   image: ReactElement;
   imageId: string;
   width: number;

@@ -2,6 +2,6 @@ export * from './balloonArtwork';
 export { BASE_SOURCE_ID } from './baseLayers';
 export * from './colors';
 export { addOverlays, createBaseStyle, MAP_SOURCE_IDS } from './mapStyle';
-export type { MapSourceId, TileProvider } from './mapStyle';
+export type { MapLayer, MapSourceId, TileProvider } from './mapStyle';
 export * from './overlaySources';
 export * from './regionSources';

@@ -1,4 +1,8 @@
-import type { SourceSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  LayerSpecification,
+  SourceSpecification,
+  StyleSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 
 import { BASE_SOURCE_ID, createBaseLayers, createPlaceLabelLayer } from './baseLayers';
 import { MAP_COLORS, type MapTheme } from './colors';
@@ -9,6 +13,8 @@ import { createRoadLayers, createWaterwayLayers } from './wayLayers';
 
 export const MAP_SOURCE_IDS = [...REGION_SOURCE_IDS, ...OVERLAY_SOURCE_IDS] as const;
 export type MapSourceId = (typeof MAP_SOURCE_IDS)[number];
+
+export type MapLayer = LayerSpecification;
 
 export interface TileProvider {
   /** URL template of vector tiles in the schema of Mapbox Streets v8. */

@@ -1,4 +1,3 @@
-import { EMPTY_COLLECTION } from '@downwind/core/map';
 import { toLatLon } from '@downwind/routing';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
@@ -11,6 +10,7 @@ import { useTheme } from '../../theme';
 import { getCameraMove, getCorners, type CameraTarget, type MapSize } from './camera';
 import { createMarkers, type MarkerContent } from './markers';
 import { useOverlaySources, type OverlayContent } from './useOverlaySources';
+import { useRegionSources } from './useRegionSources';
 import { useStableValue } from './useStableValue';
 
 export type FlightMapProps = MarkerContent &
@@ -34,6 +34,7 @@ export const FlightMap = memo(function FlightMap(props: FlightMapProps): ReactEl
   const windowSize = useWindowDimensions();
   const [measuredSize, setMeasuredSize] = useState<MapSize | null>(null);
   const overlaySources = useOverlaySources(props);
+  const { regionSources, setViewport } = useRegionSources();
   const padding = useStableValue({ ...NO_PADDING, ...props.padding });
 
   const routeCorners = useMemo(() => getCorners(route?.geometry.map(toLatLon) ?? []), [route]);
@@ -56,16 +57,12 @@ export const FlightMap = memo(function FlightMap(props: FlightMapProps): ReactEl
     >
       <MapView
         theme={theme.scheme}
-        sources={{
-          ...overlaySources,
-          regionLines: EMPTY_COLLECTION,
-          regionPlaces: EMPTY_COLLECTION,
-        }}
+        sources={{ ...overlaySources, ...regionSources }}
         markers={createMarkers(props, isMotionReduced)}
         camera={cameraMove}
         padding={padding}
         onUserPan={onUserPan}
-        onViewportChange={() => undefined}
+        onViewportChange={setViewport}
       />
     </View>
   );

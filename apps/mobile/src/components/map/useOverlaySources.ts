@@ -12,7 +12,7 @@ import { useMemo, useState } from 'react';
 
 import { useStableValue } from './useStableValue';
 
-/** The vehicle's place on the route: `point` lies on the segment that starts at `segmentIndex`. */
+/** The vehicle's position on the route: `point` lies on the segment that starts at `segmentIndex`. */
 export interface RouteProgress {
   segmentIndex: number;
   point: LatLon;
@@ -26,7 +26,7 @@ export interface OverlayContent {
   routeProgress?: RouteProgress | null;
   /** Starts the dots to the balloon at `ownPosition` instead of at the route's end. */
   isOnFoot?: boolean;
-  /** Append-only. */
+  /** Grows at its end, or is replaced by a path of new point objects. */
   flightPath?: readonly LatLon[];
   trail?: readonly LatLon[];
   driftMarks?: readonly DriftMark[] | null;
@@ -43,7 +43,7 @@ function useFlightPathSources(
 ): Sources<'flightPathHistory' | 'flightPathRecent'> {
   const splitIndex = Math.floor(Math.max(0, flightPath.length - 1) / CHUNK_SIZE) * CHUNK_SIZE;
   const splitPoint = flightPath[splitIndex];
-  // The path only grows, so its history is the same for as long as the split point is.
+  // The history is the same for as long as the split point is the same object.
   const [history, setHistory] = useState({ splitPoint: NO_POINTS[0], data: EMPTY_COLLECTION });
   if (history.splitPoint !== splitPoint) {
     setHistory({ splitPoint, data: createPathData(flightPath.slice(0, splitIndex + 1)) });

@@ -1,0 +1,44 @@
+import { RADIANS_PER_DEGREE, type BoundingBox, type MapLineClass } from '@downwind/routing';
+
+import type { MapViewport } from '../../services/MapRenderer';
+
+/** The part of the region packages that the offline map draws. */
+export interface RegionWindow {
+  bbox: BoundingBox;
+  lineClasses: readonly MapLineClass[];
+}
+
+const THROUGH_LINES: MapLineClass[] = ['motorway', 'major', 'river', 'railway', 'ferry'];
+const LOCAL_LINES: MapLineClass[] = [...THROUGH_LINES, 'minor', 'firmTrack', 'softTrack'];
+
+/** Highest first. A window grows as the zoom level drops, so it holds fewer classes. */
+const DETAIL_LEVELS: { zoom: number; lineClasses: MapLineClass[] }[] = [
+  { zoom: 13, lineClasses: [...LOCAL_LINES, 'service'] },
+  { zoom: 12, lineClasses: LOCAL_LINES },
+  { zoom: 11, lineClasses: THROUGH_LINES },
+  { zoom: 10, lineClasses: THROUGH_LINES },
+];
+
+/** In tiles of 512 points. The window extends at least one tile from the viewport's center. */
+const GRID_STEP_TILES = 0.5;
+const HALF_SIZE_TILES = 1 + GRID_STEP_TILES / 2;
+
+function roundToStep(value: number, step: number): number {
+  return Math.round(value / step) * step;
+}
+
+/** Snapped to a grid, so it stays equal while the camera moves a little. Null when zoomed out. */
+export function getRegionWindow({ center, zoom }: MapViewport): RegionWindow | null {
+  const level = DETAIL_LEVELS.find((candidate) => zoom >= candidate.zoom);
+  if (!level) return null;
+  const tileWidthDeg = 360 / 2 ** level.zoom;
+  const tileHeightDeg = tileWidthDeg * Math.cos(Math.round(center.lat) * RADIANS_PER_DEGREE);
+  const lon = roundToStep(center.lon, tileWidthDeg * GRID_STEP_TILES);
+  const lat = roundToStep(center.lat, tileHeightDeg * GRID_STEP_TILES);
+  const halfWidthDeg = tileWidthDeg * HALF_SIZE_TILES;
+  const halfHeightDeg = tileHeightDeg * HALF_SIZE_TILES;
+  return {
+    bbox: [lon - halfWidthDeg, lat - halfHeightDeg, lon + halfWidthDeg, lat + halfHeightDeg],
+    lineClasses: level.lineClasses,
+  };
+}
