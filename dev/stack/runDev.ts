@@ -1,0 +1,113 @@
+import { once } from 'node:events';
+import { resolve } from 'node:path';
+
+import { execa, type ResultPromise } from 'execa';
+import getPort from 'get-port';
+import { createProxyMiddleware } from 'http-proxy-middleware';
+import { lanNetwork } from 'lan-network';
+import pRetry from 'p-retry';
+
+import { BASE_MAP_PATH, DEMO_LINK_PATH } from '../simulation/previewPaths';
+import { startDemoFlight } from '../world/startDemoFlight';
+import { World } from '../world/World';
+import { checkPrerequisites } from './checkPrerequisites';
+import { createPreviewApp } from './createPreviewApp';
+import { runExpo } from './expo';
+import { APP_DIRECTORY, DEV_DIRECTORY, PORTS, REPOSITORY_DIRECTORY } from './paths';
+import { prepareRegions } from './prepareRegions';
+import { advanceRelayClock } from './relayClock';
+
+const SERVER_URL = `http://localhost:${PORTS.server}`;
+const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
+const STARTUP_RETRY_OPTIONS = { retries: 600, factor: 1, minTimeout: 500 };
+
+/** On exit, execa terminates every child process. */
+function exitWithError(error: unknown): never {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+}
+
+function exitWhenEnded(name: string, subprocess: ResultPromise): void {
+  const exit = (): never => exitWithError(`${name} has stopped`);
+  subprocess.then(exit, exit);
+}
+
+function runNpm(npmArguments: string[], environment: Record<string, string> = {}): ResultPromise {
+  return execa('npm', ['--silent', ...npmArguments], {
+    cwd: REPOSITORY_DIRECTORY,
+    env: environment,
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}
+
+function waitForResponse(url: string): Promise<Response> {
+  return pRetry(async () => {
+    const response = await fetch(url);
+    if (!response.ok) throw new Error(`GET ${url} answered ${response.status}`);
+    return response;
+  }, STARTUP_RETRY_OPTIONS);
+}
+
+/** Metro builds a bundle on its first request. It prints a bundling error itself. */
+async function buildPreviewBundle(metroUrl: string): Promise<void> {
+  const html = await (await waitForResponse(metroUrl)).text();
+  for (const [, path] of html.matchAll(/<script src="(.+?)"/g)) {
+    await (await fetch(metroUrl + path)).arrayBuffer();
+  }
+}
+
+async function runDev(): Promise<void> {
+  const osmFilePath = process.env.DEV_OSM_FILE ? resolve(process.env.DEV_OSM_FILE) : undefined;
+  await checkPrerequisites(osmFilePath);
+  console.log('Starting Downwind. The first start builds the maps and bundles the app.');
+
+  const metroPort = await getPort();
+  const metroUrl = `http://localhost:${metroPort}`;
+  exitWhenEnded(
+    'Metro for the preview',
+    runExpo(DEV_DIRECTORY, ['start', '--port', `${metroPort}`]),
+  );
+  const [, regions] = await Promise.all([
+    runNpm(['run', 'build', '--workspace', 'apps/viewer', '--', '--logLevel', 'error']),
+    prepareRegions(osmFilePath),
+  ]);
+
+  exitWhenEnded(
+    'The server',
+    runNpm(['run', 'dev', '--prefix', 'server'], {
+      ...regions.serverEnvironment,
+      PORT: `${PORTS.server}`,
+      VIEWER_STYLE_URL: `${PREVIEW_URL}${BASE_MAP_PATH}/style.json`,
+    }),
+  );
+  await Promise.all([waitForResponse(`${SERVER_URL}/health`), buildPreviewBundle(metroUrl)]);
+
+  const lanAddress = (await lanNetwork()).address;
+  exitWhenEnded(
+    'Metro for the phone',
+    runExpo(APP_DIRECTORY, ['start', '--dev-client', '--port', `${PORTS.phoneMetro}`], {
+      EXPO_PUBLIC_API_URL: `http://${lanAddress}:${PORTS.server}`,
+    }),
+  );
+
+  const world = new World(
+    { url: SERVER_URL, advanceClock: (durationMs) => advanceRelayClock(SERVER_URL, durationMs) },
+    regions.areas,
+  );
+  const demoLink = await startDemoFlight(world);
+  const metroProxy = createProxyMiddleware({ target: metroUrl });
+  const previewServer = createPreviewApp(world, regions, metroProxy).listen(PORTS.preview);
+  await once(previewServer.on('upgrade', metroProxy.upgrade), 'listening');
+
+  console.log(`
+  Preview        ${PREVIEW_URL}
+  Demo balloon   ${demoLink}
+                 ${PREVIEW_URL}${DEMO_LINK_PATH} (always its current link)
+  Server         ${SERVER_URL}
+  Dev client     http://${lanAddress}:${PORTS.phoneMetro}
+
+Press Ctrl-C to stop.`);
+}
+
+process.on('SIGINT', () => process.exit(0));
+await runDev().catch(exitWithError);
