@@ -14,10 +14,13 @@ import {
   createExpoLocationProvider,
   type ExpoLocationProvider,
 } from './location/expoLocationProvider';
-import { createMapboxRenderer } from './mapbox';
+import { createMapboxRenderer } from './mapbox/createMapboxRenderer';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
 import { createExpoSpeechOutput } from './speech/expoSpeechOutput';
+
+/** The SDK needs a non-empty token. Mapbox refuses this one, which leaves the offline map. */
+const PLACEHOLDER_MAPBOX_TOKEN = 'pk.unset';
 
 /** A warning, because losing signal is routine and `console.error` covers a development build's UI. */
 function logError(error: unknown): void {
@@ -45,7 +48,7 @@ export function createServices(): Services & { locationProvider: ExpoLocationPro
     clipboard,
     shareSheet,
     device: createExpoDevice(logError),
-    mapRenderer: createMapboxRenderer(mapboxAccessToken),
+    mapRenderer: createMapboxRenderer(mapboxAccessToken ?? PLACEHOLDER_MAPBOX_TOKEN),
     logError,
   };
 }

@@ -7,13 +7,9 @@ const OPTIONS: SecureStore.SecureStoreOptions = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
-/** SecureStore accepts only letters, digits, ".", "-" and "_" in a key. */
-function escapeKey(key: string): string {
-  return key.replace(/[^A-Za-z0-9.-]/g, (character) => `_${character.charCodeAt(0)}_`);
-}
-
+/** Rejects a key with characters other than letters, digits, ".", "-" and "_". */
 export const secureStorage: KeyValueStorage = {
-  getItem: (key) => SecureStore.getItemAsync(escapeKey(key), OPTIONS),
-  setItem: (key, value) => SecureStore.setItemAsync(escapeKey(key), value, OPTIONS),
-  removeItem: (key) => SecureStore.deleteItemAsync(escapeKey(key), OPTIONS),
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };

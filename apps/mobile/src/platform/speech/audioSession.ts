@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import {
   createAudioPlayer,
   setAudioModeAsync,
@@ -15,6 +16,8 @@ export interface AudioSession {
 }
 
 export function createAudioSession(): AudioSession {
+  // Activation takes several native calls, which a later deactivation must not overtake.
+  const mutex = new Mutex();
   let silencePlayer: AudioPlayer | undefined;
 
   /**
@@ -27,16 +30,18 @@ export function createAudioSession(): AudioSession {
     silencePlayer.play();
   }
 
+  async function activateSession(): Promise<void> {
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'duckOthers',
+    });
+    await setIsAudioActiveAsync(true);
+    if (Platform.OS === 'android') await requestAndroidAudioFocus();
+  }
+
   return {
-    async activate() {
-      await setAudioModeAsync({
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        interruptionMode: 'duckOthers',
-      });
-      await setIsAudioActiveAsync(true);
-      if (Platform.OS === 'android') await requestAndroidAudioFocus();
-    },
-    deactivate: () => setIsAudioActiveAsync(false),
+    activate: () => mutex.runExclusive(activateSession),
+    deactivate: () => mutex.runExclusive(() => setIsAudioActiveAsync(false)),
   };
 }

@@ -14,8 +14,8 @@ export function createExpoSpeechOutput(logError: (error: unknown) => void): Spee
   /** Incremented by each `speak` and `stop`, so that an earlier call can tell it was superseded. */
   let latestCallId = 0;
 
-  function releaseAudioSession(callId: number): void {
-    if (callId === latestCallId) audioSession.deactivate().catch(logError);
+  async function releaseAudioSession(callId: number): Promise<void> {
+    if (callId === latestCallId) await audioSession.deactivate().catch(logError);
   }
 
   return {
@@ -28,11 +28,11 @@ export function createExpoSpeechOutput(logError: (error: unknown) => void): Spee
       if (callId !== latestCallId) return;
       Speech.speak(text, {
         language: getSpeechLanguage(languageTag),
-        onDone: () => releaseAudioSession(callId),
-        onStopped: () => releaseAudioSession(callId),
+        onDone: () => void releaseAudioSession(callId),
+        onStopped: () => void releaseAudioSession(callId),
         onError: () => {
           logError(new Error(`Speech synthesis failed for language ${languageTag}`));
-          releaseAudioSession(callId);
+          void releaseAudioSession(callId);
         },
       });
     },
@@ -40,7 +40,7 @@ export function createExpoSpeechOutput(logError: (error: unknown) => void): Spee
     async stop() {
       const callId = ++latestCallId;
       await Speech.stop();
-      releaseAudioSession(callId);
+      await releaseAudioSession(callId);
     },
   };
 }
