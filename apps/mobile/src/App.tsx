@@ -5,7 +5,6 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,7 +12,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Features } from './features/createFeatures';
 import { AppContext } from './hooks';
 import { RootNavigator } from './navigation/RootNavigator';
-import { CrashScreen } from './screens/CrashScreen';
 import type { Services } from './services/Services';
 
 const FONT_ASSETS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
@@ -44,9 +42,7 @@ export function App({ services, features }: AppProps): ReactElement | null {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <StatusBar style="auto" />
-            <ErrorBoundary FallbackComponent={CrashScreen}>
-              <RootNavigator />
-            </ErrorBoundary>
+            <RootNavigator />
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </I18nextProvider>

@@ -6,10 +6,12 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import { BackgroundPermissionScreen } from '../screens/BackgroundPermissionScreen';
 import { BalloonMapScreen } from '../screens/BalloonMapScreen';
 import { FlightSummaryScreen } from '../screens/FlightSummaryScreen';
+import { CrashScreen } from '../screens/CrashScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { OpenLinkScreen } from '../screens/OpenLinkScreen';
 import { PasteLinkScreen } from '../screens/PasteLinkScreen';
@@ -35,20 +37,25 @@ export function RootNavigator(): ReactElement {
       theme={scheme === 'night' ? DarkTheme : DefaultTheme}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      >
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Permission" component={PermissionScreen} />
-        <Stack.Screen name="BackgroundPermission" component={BackgroundPermissionScreen} />
-        <Stack.Screen name="Share" component={ShareScreen} />
-        <Stack.Screen name="PilotView" component={PilotViewScreen} />
-        <Stack.Screen name="FlightSummary" component={FlightSummaryScreen} />
-        <Stack.Screen name="PasteLink" component={PasteLinkScreen} />
-        <Stack.Screen name="OpenLink" component={OpenLinkScreen} />
-        <Stack.Screen name="BalloonMap" component={BalloonMapScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-      </Stack.Navigator>
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        >
+          <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="Permission" component={PermissionScreen} />
+          <Stack.Screen name="BackgroundPermission" component={BackgroundPermissionScreen} />
+          <Stack.Screen name="Share" component={ShareScreen} />
+          <Stack.Screen name="PilotView" component={PilotViewScreen} />
+          <Stack.Screen name="FlightSummary" component={FlightSummaryScreen} />
+          <Stack.Screen name="PasteLink" component={PasteLinkScreen} />
+          <Stack.Screen name="OpenLink" component={OpenLinkScreen} />
+          <Stack.Screen name="BalloonMap" component={BalloonMapScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </Stack.Navigator>
+      </ErrorBoundary>
     </NavigationContainer>
   );
 }
