@@ -10,7 +10,7 @@ import {
 import type { Terrain, Way } from './terrain';
 
 const CELL_SIZE_M = 4;
-const FARM_PROBABILITY_PER_SEGMENT = 0.007;
+const FARM_PROBABILITY_PER_SEGMENT = 0.014;
 
 /** The ground that ways and buildings take up, as a set of grid cells. */
 class OccupancyGrid {
@@ -77,7 +77,7 @@ export function createBuildings(roads: Way[], terrain: Terrain): Way[] {
             const center = getRoadside(point, side * (15 + 4 * random()));
             addBuilding(center, angle, 9 + 8 * random() ** 2, 9 + 5 * random());
           }
-          if (random() < 0.12) addBuilding(getRoadside(point, 36), angle, 7 + 9 * random(), 8);
+          if (random() < 0.25) addBuilding(getRoadside(point, 36), angle, 7 + 9 * random(), 8);
         }
       } else if (tags.surface === 'asphalt' && random() < FARM_PROBABILITY_PER_SEGMENT) {
         addBuilding(getRoadside(start, 24), angle, 16, 12);

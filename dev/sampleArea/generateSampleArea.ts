@@ -26,7 +26,7 @@ function toLatLon([x, y]: Point, { center }: SampleArea): LatLon {
 /** Bends the straight cuts into the curves of a real landscape, and turns the layout. */
 function warpPoint(point: Point, terrain: Terrain, area: SampleArea): Point {
   const getShift = (sample: Point): number =>
-    95 * terrain.getNoise(sample, 2100) + 11 * terrain.getNoise(sample, 620);
+    95 * terrain.getNoise(sample, 2100) + 19 * terrain.getNoise(sample, 620);
   const [x, y] = point;
   const warped: Point = [x + getShift([x, y]), y + getShift([y + 9000, -x])];
   const angle = getAngle([0, 0], warped) + (area.quarterTurnCount * Math.PI) / 2;

@@ -16,13 +16,16 @@ import type { Terrain, Way } from './terrain';
 
 const WOOD_TAGS = { landuse: 'forest' };
 const MEADOW_TAGS = { landuse: 'meadow' };
-const HEDGE_SHARE = 0.2;
+const PARK_SHARE = 0.05;
+const HEDGE_SHARE = 0.26;
 const COPSE_SHARE = 0.02;
 const POND_INTERVAL_VERTICES = 55;
 
 function getParcelTags(parcel: Polygon, terrain: Terrain, isWet: boolean): OsmTags | null {
   const center = getVertexMean(parcel);
-  if (terrain.isInVillage(center, 25)) return { landuse: 'residential' };
+  if (terrain.isInVillage(center, 25)) {
+    return terrain.random() < PARK_SHARE ? { leisure: 'park' } : { landuse: 'residential' };
+  }
   if (terrain.isInWood(center) || terrain.getNoise(center, 600) > 0.88) return WOOD_TAGS;
   const isPasture =
     terrain.isInWood(center, 260 * terrain.random()) ||

@@ -14,7 +14,7 @@ import { pickItem, type Terrain, type Way } from './terrain';
 
 const SQUARE_METERS_PER_HECTARE = 10_000;
 const MIN_TRACK_FACE_HA = 21;
-const VILLAGE_BLOCK_HA = 1.8;
+
 const AGRICULTURAL_ACCESS_SHARE = 0.14;
 
 /** The way that divides a face depends on the face's size, so better ways form the wider net. */
@@ -80,9 +80,10 @@ export function divideIntoParcels(
   function divideFace(face: Polygon): void {
     const faceHa = getArea(face) / SQUARE_METERS_PER_HECTARE;
     const isBuiltUp = densifyLine(closeRing(face), 60).some((point) => terrain.isInVillage(point));
-    const parcelHa = isBuiltUp ? VILLAGE_BLOCK_HA : 2.5 + 9 * random();
+    const parcelHa = isBuiltUp ? 1 + 2.4 * random() : 2.5 + 9 * random();
     const isFarmland = faceHa < MIN_TRACK_FACE_HA && !isBuiltUp;
-    const cut = faceHa > parcelHa && bisectFace(face, isFarmland ? 1.9 : 1, random);
+    const cut =
+      faceHa > parcelHa && bisectFace(face, isFarmland ? 1.9 : 1 + 0.5 * random(), random);
     if (!cut || cut.chords.length === 0) {
       result.parcels.push(face);
       return;

@@ -46,7 +46,7 @@ export function createTerrain(seed: string): Terrain {
     noise(x / wavelengthM + wavelengthM, y / wavelengthM);
   const isInDisc = (point: Point, { center, radiusM }: Disc, marginM: number): boolean => {
     const distanceM = getDistance(point, center) - marginM;
-    return distanceM < radiusM * 1.4 && distanceM < radiusM * (1 + 0.35 * getNoise(point, 800));
+    return distanceM < radiusM * 1.4 && distanceM < radiusM * (1 + 0.4 * getNoise(point, 650));
   };
 
   const valley = createSpline(RIVER);
