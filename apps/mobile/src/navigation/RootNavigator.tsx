@@ -13,6 +13,7 @@ import { BalloonMapScreen } from '../screens/BalloonMapScreen';
 import { FlightSummaryScreen } from '../screens/FlightSummaryScreen';
 import { CrashScreen } from '../screens/CrashScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { NavigationScreen } from '../screens/NavigationScreen';
 import { OpenLinkScreen } from '../screens/OpenLinkScreen';
 import { PasteLinkScreen } from '../screens/PasteLinkScreen';
 import { PermissionScreen } from '../screens/PermissionScreen';
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PasteLink" component={PasteLinkScreen} />
           <Stack.Screen name="OpenLink" component={OpenLinkScreen} />
           <Stack.Screen name="BalloonMap" component={BalloonMapScreen} />
+          <Stack.Screen name="Navigation" component={NavigationScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Navigator>
       </ErrorBoundary>

@@ -1,5 +1,6 @@
 export * from './createReceivedSharesFeature';
 export {
+  createReceivedShare,
   getFixAgeMs,
   getShareStatus,
   isShareUsable,

@@ -2,6 +2,7 @@ import { coreResources } from '@downwind/core';
 
 import common from './common.json';
 import crew from './crew.json';
+import guidance from './guidance.json';
 import home from './home.json';
 import permission from './permission.json';
 import pilot from './pilot.json';
@@ -12,6 +13,7 @@ export const de = {
   core: coreResources.de,
   common,
   crew,
+  guidance,
   home,
   permission,
   pilot,

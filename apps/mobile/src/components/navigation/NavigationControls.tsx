@@ -1,0 +1,66 @@
+import Construction from 'lucide-react-native/icons/construction';
+import Navigation from 'lucide-react-native/icons/navigation-2';
+import Scan from 'lucide-react-native/icons/scan';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { isActive, type NavSession } from '../../features/guidance';
+import { useFeatures } from '../../hooks';
+import { IconButton } from '../../ui';
+import type { CameraMode } from './NavigationMap';
+
+interface NavigationControlsProps {
+  session: NavSession;
+  cameraMode: CameraMode;
+  onCameraModeChange: (cameraMode: CameraMode) => void;
+}
+
+export function NavigationControls({
+  session,
+  cameraMode,
+  onCameraModeChange,
+}: NavigationControlsProps): ReactElement {
+  const { t } = useTranslation('guidance');
+  const { guidance, settings } = useFeatures();
+  const isVoiceOn = useStore(settings.store, (state) => state.voice);
+  const isRunning = isActive(session);
+  return (
+    <>
+      {cameraMode !== 'follow' && (
+        <IconButton
+          variant="floating"
+          icon={Navigation}
+          label={t('control.recenter')}
+          onPress={() => onCameraModeChange('follow')}
+        />
+      )}
+      {cameraMode === 'follow' && isRunning && session.guidance && (
+        <IconButton
+          variant="floating"
+          icon={Scan}
+          label={t('control.overview')}
+          onPress={() => onCameraModeChange('overview')}
+        />
+      )}
+      {isRunning && (
+        <IconButton
+          variant="floating"
+          icon={isVoiceOn ? Volume2 : VolumeX}
+          label={t(isVoiceOn ? 'control.mute' : 'control.unmute')}
+          onPress={() => settings.updateSettings({ voice: !isVoiceOn })}
+        />
+      )}
+      {isRunning && session.guidance?.deviation.state === 'onRoute' && (
+        <IconButton
+          variant="floating"
+          icon={Construction}
+          label={t('control.roadBlocked')}
+          onPress={guidance.reportRoadBlocked}
+        />
+      )}
+    </>
+  );
+}

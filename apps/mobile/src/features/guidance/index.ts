@@ -1,0 +1,15 @@
+export * from './createGuidanceFeature';
+export { getManeuverText } from './maneuverText';
+export { isBalloonLive, isFlying } from './session/balloon';
+export {
+  isActive,
+  isDetour,
+  isGuided,
+  type FailureCause,
+  type GuidedSession,
+  type NavSession,
+} from './session/navSession';
+export { isPastRoute } from './session/deviation';
+export { getPhase, type Phase } from './session/phase';
+export { isCurrent } from './session/vehicle';
+export * from './sessionView';

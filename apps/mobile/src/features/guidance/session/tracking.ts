@@ -1,0 +1,40 @@
+import type { Route } from '@downwind/routing/route';
+
+import type { LocationSample } from '../../../services/LocationProvider';
+import type { RouteSource } from '../../routing';
+import { createDeviation, updateDeviation } from './deviation';
+import { createGuidedRoute } from './guidedRoute';
+import type { Guidance, NavSession } from './navSession';
+import { advanceProgress, createProgress } from './progress';
+import { isReliable, updateVehicle, type Vehicle } from './vehicle';
+
+function trackVehicle(guidance: Guidance, previous: Vehicle, vehicle: Vehicle): Guidance {
+  const { guidedRoute } = guidance;
+  const progress = advanceProgress(guidedRoute, guidance.progress, previous, vehicle);
+  return {
+    ...guidance,
+    progress,
+    deviation: updateDeviation(guidance.deviation, guidedRoute, progress, vehicle),
+  };
+}
+
+/** Places the vehicle on a new route. It may have driven on while the route was calculated. */
+export function createGuidance(route: Route, source: RouteSource, vehicle: Vehicle): Guidance {
+  const guidedRoute = createGuidedRoute(route);
+  const guidance = {
+    guidedRoute,
+    source,
+    progress: createProgress(guidedRoute),
+    deviation: createDeviation(vehicle),
+  };
+  return isReliable(vehicle)
+    ? trackVehicle(guidance, { ...vehicle, ...guidedRoute.start.point }, vehicle)
+    : guidance;
+}
+
+export function applySample(session: NavSession, sample: LocationSample): NavSession {
+  const previous = session.vehicle;
+  const vehicle = updateVehicle(previous, sample);
+  if (!session.guidance || !previous || !isReliable(sample)) return { ...session, vehicle };
+  return { ...session, vehicle, guidance: trackVehicle(session.guidance, previous, vehicle) };
+}
