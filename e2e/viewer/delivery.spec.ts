@@ -12,7 +12,6 @@ test('shows the position and Navigate from at most 50 KB', async ({ page, share,
   const transferBytes = await page.evaluate(() =>
     performance.getEntries().reduce((sum, entry) => sum + (entry.transferSize ?? 0), 0),
   );
-  test.info().annotations.push({ type: 'transferBytes', description: String(transferBytes) });
   expect(transferBytes).toBeLessThanOrEqual(MAX_INITIAL_TRANSFER_BYTES);
 });
 

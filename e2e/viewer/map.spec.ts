@@ -61,6 +61,27 @@ test.describe('with neither token nor style', () => {
   });
 });
 
+test('follows the balloon in a very short window', async ({ page, share, viewer }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await share.postFix();
+  await page.goto(share.link);
+  await viewer.waitForMap();
+  await expect(viewer.marker).toBeInViewport();
+});
+
+test.describe('with animations', () => {
+  test.use({ reducedMotion: 'no-preference' });
+
+  test('stops following after a zoom with the mouse wheel', async ({ page, share, viewer }) => {
+    await share.postFix();
+    await page.goto(share.link);
+    await viewer.waitForMap();
+    await page.mouse.move(200, 200);
+    await page.mouse.wheel(0, 200);
+    await expect(page.getByRole('button', { name: 'Follow the balloon' })).toBeVisible();
+  });
+});
+
 test('keeps the position and Navigate without WebGL', async ({ page, share, viewer }) => {
   await VIEWER_STATES.noWebGl({ page, share });
   await expect(page.getByText('This browser can’t draw the map')).toBeVisible();

@@ -11,13 +11,13 @@ import {
   GPUInitializationError,
   LngLatBounds,
   MapLibreMap,
-  type PaddingOptions,
   setWorkerUrl,
 } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import type { Localization } from '../localization';
 import type { PositionView } from '../shareView';
 import { createBalloonMarker, GLIDE_DURATION_MS } from './balloonMarker';
+import { getCameraPadding } from './cameraPadding';
 import { addControls, createRecenterButton } from './controls';
 import { followColorScheme } from './styleLoader';
 
@@ -144,16 +144,5 @@ function showBalloon(
       map.remove();
       delete container.dataset.mapState;
     },
-  };
-}
-
-/** The style sheet decides where the panel is, and declares the free area as `scroll-padding`. */
-function getCameraPadding(container: HTMLElement): Required<PaddingOptions> {
-  const style = getComputedStyle(container);
-  return {
-    top: parseFloat(style.scrollPaddingTop),
-    right: parseFloat(style.scrollPaddingRight),
-    bottom: parseFloat(style.scrollPaddingBottom),
-    left: parseFloat(style.scrollPaddingLeft),
   };
 }

@@ -60,7 +60,7 @@ function renderStaticContent(localization: Localization): void {
   const logoSource = encodeURIComponent(new XMLSerializer().serializeToString(logo));
   getElement('favicon').setAttribute('href', `data:image/svg+xml,${logoSource}`);
   getElement('brand-balloon').append(logo);
-  getElement('scene-balloon').append(createBalloonSvg());
+  getElement('scene-balloon').append(createBalloonSvg(), createBalloonSvg());
 
   getElement('navigate').append(createIcon(Navigation), t('action.navigate'));
   getElement('retry').append(createIcon(RefreshCw), t('action.retry'));

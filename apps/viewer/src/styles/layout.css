@@ -60,6 +60,7 @@ button {
 
 .panel {
   z-index: 1;
+  container-type: inline-size;
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 12px;
@@ -75,7 +76,7 @@ button {
 @media (min-width: 720px), (min-width: 560px) and (orientation: landscape) {
   .layout {
     --panel-left: max(16px, env(safe-area-inset-left));
-    --panel-width: clamp(300px, 44vw, 400px);
+    --panel-width: clamp(320px, 54vw - 16px, 400px);
     --covered-left: calc(var(--panel-left) + var(--panel-width));
     --covered-bottom: 0px;
   }
@@ -99,6 +100,20 @@ button {
 
   .panel .brand {
     display: flex;
+  }
+
+  /* Without a map, the card is the subject and stands level with the illustration. */
+  body:not([data-view='position'], [data-view='loading']) .panel {
+    top: 46%;
+    left: max(var(--panel-left), 30vw - 200px);
+    padding: 28px;
+    translate: 0 -50%;
+  }
+}
+
+@media (max-height: 420px) {
+  .panel {
+    gap: 8px;
   }
 }
 

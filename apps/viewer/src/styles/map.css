@@ -1,7 +1,7 @@
 /* The area in which the camera frames the balloon: clear of capsule, marker height and panel. */
 .map.maplibregl-map {
   font: inherit;
-  scroll-padding: 128px 56px calc(var(--covered-bottom) + 48px) calc(var(--covered-left) + 56px);
+  scroll-padding: 128px 56px calc(var(--covered-bottom) + 64px) calc(var(--covered-left) + 56px);
 }
 
 @media (min-width: 1000px) and (min-height: 600px) {
@@ -18,6 +18,12 @@
   bottom: calc(var(--covered-bottom) + 4px);
   left: var(--covered-left);
   max-width: calc(100% - var(--covered-left));
+}
+
+@media (min-height: 700px) {
+  .map .maplibregl-ctrl-bottom-left {
+    left: 0;
+  }
 }
 
 .map .maplibregl-ctrl-bottom-right {

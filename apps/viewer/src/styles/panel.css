@@ -116,7 +116,7 @@ h1 {
 
 .tile {
   flex: 1;
-  padding: 10px clamp(8px, 3vw, 12px);
+  padding: 10px clamp(8px, 3.3cqi, 12px);
   border-radius: 16px;
   background: var(--fill);
   white-space: nowrap;
@@ -131,7 +131,7 @@ h1 {
 }
 
 .tile dd {
-  font-size: clamp(1.25rem, 6.2vw, 1.5rem);
+  font-size: clamp(1.25rem, 6.8cqi, 1.5rem);
   font-variant-numeric: tabular-nums;
   font-weight: 700;
   letter-spacing: -0.025em;
@@ -159,11 +159,11 @@ h1 {
   justify-content: center;
   gap: 8px;
   min-height: 56px;
-  padding: 0 clamp(10px, 3vw, 20px);
+  padding: 0 clamp(10px, 3.3cqi, 20px);
   border-radius: 999px;
   background: var(--fill);
   color: var(--text);
-  font-size: clamp(0.9375rem, 4.4vw, 1.0625rem);
+  font-size: clamp(0.9375rem, 4.8cqi, 1.0625rem);
   font-weight: 600;
   text-decoration: none;
   transition:

@@ -77,8 +77,9 @@
   --balloon-envelope: #fff;
   --balloon-gore: #ffd8b8;
   --balloon-center-gore: #fff;
-  --balloon-basket: #111;
-  --balloon-outline: #fff;
+  --balloon-basket: #2b1008;
+  --balloon-outline: transparent;
+  --hill: var(--dawn-hill);
 
   display: flex;
   flex-direction: column;
@@ -93,7 +94,9 @@
 [data-view='unreachable'] .scene {
   --balloon-envelope: #8b93a1;
   --balloon-gore: #bcc2cc;
+  --balloon-center-gore: #f4f4f4;
   --balloon-basket: #5f6673;
+  --hill: var(--overcast-hill);
 
   background: var(--overcast-sky);
 }
@@ -125,6 +128,15 @@
   height: 100%;
 }
 
+/* A second balloon in the distance. */
+.scene-balloon .balloon + .balloon {
+  position: absolute;
+  top: -12%;
+  left: -120px;
+  height: 24%;
+  opacity: 0.5;
+}
+
 [data-view='waiting'] .scene-balloon {
   animation: float 3s ease-in-out infinite alternate;
 }
@@ -146,6 +158,7 @@
 .map-error .button {
   flex: none;
   min-height: 44px;
+  padding: 0 14px;
   font-size: 0.9375rem;
 }
 

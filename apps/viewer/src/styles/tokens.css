@@ -24,7 +24,8 @@
 
   --dawn-sky: linear-gradient(165deg, #a81d1d, #d62828 40%, #ff6a00);
   --overcast-sky: linear-gradient(175deg, #c3cad6, #e9ecf1);
-  --hill: rgb(17 17 17 / 14%);
+  --dawn-hill: rgb(110 12 12 / 38%);
+  --overcast-hill: rgb(80 94 120 / 20%);
 }
 
 @media (prefers-color-scheme: dark) {
@@ -52,7 +53,8 @@
 
     --dawn-sky: linear-gradient(175deg, #160d14, #5a1518 55%, #b8430c);
     --overcast-sky: linear-gradient(175deg, #0d1016, #343c4c);
-    --hill: rgb(0 0 0 / 28%);
+    --dawn-hill: rgb(16 4 8 / 45%);
+    --overcast-hill: rgb(0 0 0 / 28%);
   }
 }
 
