@@ -1,11 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import RouteIcon from 'lucide-react-native/icons/route';
 import X from 'lucide-react-native/icons/x';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   selectDeletionStatus,
@@ -13,13 +11,13 @@ import {
   type ActiveShare,
 } from '../features/sharing';
 import { useFeatures } from '../hooks';
-import { spacing, useTheme } from '../theme';
-import { Card, IconButton, IconDisc, ListRow } from '../ui';
+import { IconButton, IconDisc } from '../ui';
 import { DeletionNotice } from './pilot/DeletionNotice';
 import { useCountdown } from './pilot/useCountdown';
 import { useFlightTimes } from './pilot/useFlightTimes';
 import { useSharingState } from './pilot/useSharingState';
 import { useUploadStatus } from './pilot/useUploadStatus';
+import { StatusRow } from './StatusRow';
 
 interface SharingStatusCardProps {
   onOpenShare: () => void;
@@ -100,23 +98,3 @@ function LastFlightRow({ onPress }: { onPress: () => void }): ReactElement {
     />
   );
 }
-
-function StatusRow({
-  action,
-  ...rowProps
-}: ComponentProps<typeof ListRow> & { action?: ReactNode }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Card style={styles.card}>
-      <ListRow
-        {...rowProps}
-        trailing={!action && <ChevronRight size={20} color={colors.textSecondary} />}
-      />
-      {action}
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
-});

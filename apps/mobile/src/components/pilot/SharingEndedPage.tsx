@@ -1,4 +1,3 @@
-import { BALLOON_PALETTES } from '@downwind/core/map';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { selectHasFinishedFlight } from '../../features/sharing';
 import { useAppNavigation } from '../../navigation/routes';
 import { useLocationIntent } from '../../navigation/useLocationIntent';
 import { Button, EmptyState, Page, Text } from '../../ui';
-import { BalloonArtwork } from '../map/BalloonArtwork';
+import { BalloonIllustration } from '../BalloonIllustration';
 import { DeletionNotice } from './DeletionNotice';
 import { useSharingState } from './useSharingState';
 
@@ -50,7 +49,7 @@ export function SharingEndedPage(): ReactElement {
       }
     >
       <EmptyState
-        illustration={<BalloonArtwork height={112} palette={BALLOON_PALETTES.stale} />}
+        illustration={<BalloonIllustration size={128} isLive={false} />}
         title={t(`ended.${cause}`)}
         body={t(`ended.${cause}Body`)}
       />
