@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 
 import { EXTERNAL_APPS } from '../features/settings';
 import { useExternalMaps, useFeatures } from '../hooks';
-import { spacing, useTheme } from '../theme';
+import { spacing } from '../theme';
 import { Card, ListRow, Notice, SegmentedControl, Text } from '../ui';
 import { OffRoadSelector } from './OffRoadSelector';
 
@@ -33,7 +33,6 @@ function Preference({ title, description, children }: PreferenceProps): ReactEle
 
 export function SettingsPreferences(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const { colors } = useTheme();
   const { settings } = useFeatures();
   const { getAppName } = useExternalMaps();
   const { units, defaultProfile, externalApp, voice, hasSaveFailed } = useStore(settings.store);
@@ -75,8 +74,6 @@ export function SettingsPreferences(): ReactElement {
               aria-label={t('voice.title')}
               hitSlop={spacing.md}
               value={voice}
-              trackColor={{ true: colors.primary, false: colors.handle }}
-              thumbColor={colors.onPrimary}
               onValueChange={(value) => settings.updateSettings({ voice: value })}
             />
           }

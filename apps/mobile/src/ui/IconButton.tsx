@@ -30,7 +30,10 @@ export function IconButton({
       onPress={onPress}
       style={[styles.button, variant === 'floating' && styles.floating, { backgroundColor }]}
     >
-      <Icon size={variant === 'floating' ? 24 : 22} color={colors.text} />
+      <Icon
+        size={variant === 'floating' ? 24 : 22}
+        color={variant === 'plain' ? colors.textSecondary : colors.text}
+      />
     </Touchable>
   );
 }

@@ -96,7 +96,7 @@ it('keeps the last fix without a connection', async () => {
   const { services, advanceBy } = await launchWithLink();
   await perform(() => services.fakeRelay.setOnline(false));
   await advanceBy(20_000);
-  expect(screen.getByText('No connection to the balloon')).toBeVisible();
+  expect(screen.getByText('No data connection')).toBeVisible();
   expect(services.mapRenderer.getMarker('balloon')?.point).toMatchObject(FIELD_IN_HESSE);
 });
 

@@ -4,6 +4,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Scan from 'lucide-react-native/icons/scan';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { selectLocationAccess } from '../../features/location';
@@ -18,6 +19,7 @@ import {
 import { useLocationIntent } from '../../navigation/useLocationIntent';
 import { Button, IconButton, MapHeader, MapPage, Text } from '../../ui';
 import { HandOffSheet } from '../HandOffSheet';
+import type { CameraTarget } from '../map/camera';
 import { FlightMap } from '../map/FlightMap';
 import { useCameraFollow } from '../map/useCameraFollow';
 import { OffRoadSelector } from '../OffRoadSelector';
@@ -27,6 +29,16 @@ import { BalloonSummary } from './BalloonSummary';
 import { BalloonTiles } from './BalloonTiles';
 import { RoutePreviewCaption } from './RoutePreviewCaption';
 import { useRoutePreview } from './useRoutePreview';
+
+/** On a lower screen, the tiles move below "Go to balloon" so that it stays in view. */
+const MIN_FULL_SHEET_FRAME_HEIGHT = 640;
+
+function getOverviewCamera(candidates: (LatLon | null | undefined)[]): CameraTarget | null {
+  const points = candidates.filter((point) => point !== null && point !== undefined);
+  const [firstPoint] = points;
+  if (!firstPoint) return null;
+  return points.length === 1 ? { mode: 'center', point: firstPoint } : { mode: 'fit', points };
+}
 
 interface BalloonMapProps {
   share: ReceivedShare;
@@ -49,7 +61,9 @@ export function BalloonMap({ share, onBack }: BalloonMapProps): ReactElement {
   const preview = useRoutePreview(ownPosition, fix, profile);
   const { isFollowing, suspendFollowing, resumeFollowing } = useCameraFollow();
   const runLocationIntent = useLocationIntent();
-  const framedPoints = [overlay.balloon, ownPosition].filter((point) => point !== null);
+  const camera = getOverviewCamera([overlay.balloon, overlay.driftMarks?.[0], ownPosition]);
+  const isCompact = useSafeAreaFrame().height < MIN_FULL_SHEET_FRAME_HEIGHT;
+  const tiles = fix ? <BalloonTiles fix={fix} ownPosition={ownPosition} /> : undefined;
 
   async function goToBalloon(target: LatLon): Promise<void> {
     const hasCoverage = await routing.hasCoverage(ownPosition, target);
@@ -66,9 +80,7 @@ export function BalloonMap({ share, onBack }: BalloonMapProps): ReactElement {
             accessibilityLabel={t('map.label')}
             ownPosition={ownPosition}
             route={preview?.status === 'ready' ? preview.route : null}
-            camera={
-              isFollowing && framedPoints.length > 0 ? { mode: 'fit', points: framedPoints } : null
-            }
+            camera={isFollowing ? camera : null}
             padding={padding}
             onUserPan={suspendFollowing}
           />
@@ -78,6 +90,7 @@ export function BalloonMap({ share, onBack }: BalloonMapProps): ReactElement {
             <BalloonAgeCapsule share={share} />
           </MapHeader>
         }
+        details={isCompact ? tiles : undefined}
         notices={<BalloonNotices share={share} />}
         controls={
           <>
@@ -103,7 +116,7 @@ export function BalloonMap({ share, onBack }: BalloonMapProps): ReactElement {
         {fix ? (
           <>
             <BalloonSummary share={share} fix={fix} onHandOff={() => setHandOff('requested')} />
-            <BalloonTiles fix={fix} ownPosition={ownPosition} />
+            {!isCompact && tiles}
             <OffRoadSelector profile={profile} onChange={setProfile} />
             <RoutePreviewCaption profile={profile} preview={preview} />
           </>
