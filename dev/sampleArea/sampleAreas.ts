@@ -20,8 +20,8 @@ export interface SampleArea {
   landingField: LatLon;
 }
 
-const HESSE_LANDING_FIELD = { lat: 50.941, lon: 9.608 };
-const FRANCE_LANDING_FIELD = { lat: 45.829, lon: 2.463 };
+const HESSE_LANDING_FIELD = { lat: 50.9436, lon: 9.58857 };
+const FRANCE_LANDING_FIELD = { lat: 45.8246, lon: 2.48129 };
 
 export const SAMPLE_AREAS: Record<'hesse' | 'france', SampleArea> = {
   hesse: {
@@ -66,12 +66,22 @@ export const SAMPLE_AREAS: Record<'hesse' | 'france', SampleArea> = {
     riverName: 'Aue',
     motorwayRef: 'A 47',
     roadRefs: ['B 259', 'L 3114', 'L 3208', 'K 21', 'K 34', 'K 18', 'K 52'],
-    crewStart: { lat: 50.9455, lon: 9.546 },
+    crewStart: { lat: 50.94481, lon: 9.54743 },
     flightLine: [
-      { lat: 50.9305, lon: 9.518 },
-      { lat: 50.9335, lon: 9.54 },
-      { lat: 50.9385, lon: 9.562 },
-      { lat: 50.9395, lon: 9.586 },
+      { lat: 50.9265, lon: 9.514 },
+      { lat: 50.92744, lon: 9.51933 },
+      { lat: 50.9282, lon: 9.52465 },
+      { lat: 50.92869, lon: 9.52998 },
+      { lat: 50.92898, lon: 9.53531 },
+      { lat: 50.92926, lon: 9.54063 },
+      { lat: 50.92977, lon: 9.54596 },
+      { lat: 50.93073, lon: 9.55129 },
+      { lat: 50.93221, lon: 9.55661 },
+      { lat: 50.93414, lon: 9.56194 },
+      { lat: 50.93631, lon: 9.56726 },
+      { lat: 50.93846, lon: 9.57259 },
+      { lat: 50.94041, lon: 9.57792 },
+      { lat: 50.94209, lon: 9.58324 },
       HESSE_LANDING_FIELD,
     ],
     landingField: HESSE_LANDING_FIELD,
@@ -114,12 +124,22 @@ export const SAMPLE_AREAS: Record<'hesse' | 'france', SampleArea> = {
     riverName: 'La Vône',
     motorwayRef: 'A 73',
     roadRefs: ['N 143', 'D 941', 'D 996', 'D 27', 'D 10', 'D 39', 'D 204'],
-    crewStart: { lat: 45.8245, lon: 2.52 },
+    crewStart: { lat: 45.82569, lon: 2.51842 },
     flightLine: [
-      { lat: 45.8395, lon: 2.545 },
-      { lat: 45.8365, lon: 2.525 },
-      { lat: 45.8315, lon: 2.505 },
-      { lat: 45.8305, lon: 2.484 },
+      { lat: 45.8415, lon: 2.549 },
+      { lat: 45.84058, lon: 2.54416 },
+      { lat: 45.83983, lon: 2.53933 },
+      { lat: 45.83935, lon: 2.53449 },
+      { lat: 45.83908, lon: 2.52965 },
+      { lat: 45.83881, lon: 2.52482 },
+      { lat: 45.83831, lon: 2.51998 },
+      { lat: 45.83737, lon: 2.51514 },
+      { lat: 45.8359, lon: 2.51031 },
+      { lat: 45.83399, lon: 2.50547 },
+      { lat: 45.83183, lon: 2.50064 },
+      { lat: 45.8297, lon: 2.4958 },
+      { lat: 45.82776, lon: 2.49096 },
+      { lat: 45.82609, lon: 2.48613 },
       FRANCE_LANDING_FIELD,
     ],
     landingField: FRANCE_LANDING_FIELD,
