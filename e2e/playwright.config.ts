@@ -9,6 +9,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
-  use: BROWSER_OPTIONS,
-  projects: [{ name: 'viewer', testDir: 'viewer' }],
+  use: { ...BROWSER_OPTIONS, actionTimeout: 30_000 },
+  projects: [
+    { name: 'viewer', testDir: 'viewer' },
+    { name: 'preview-build', testDir: 'preview', testMatch: '*.setup.ts' },
+    { name: 'preview', testDir: 'preview', dependencies: ['preview-build'], timeout: 300_000 },
+  ],
 });

@@ -18,6 +18,7 @@ import { sendWorldCommand } from './sendWorldCommand';
 import { SimulatedClock } from './SimulatedClock';
 import { SimulatedLocationProvider } from './SimulatedLocationProvider';
 import { SimulatedNetwork } from './SimulatedNetwork';
+import { suspendMapWhileFastForwarding } from './suspendMapWhileFastForwarding';
 
 /** The services that the simulator controls. */
 export interface StandIns {
@@ -65,11 +66,14 @@ export function createServices(standIns: StandIns, onAppReady: () => void): Serv
     clipboard: browserClipboard,
     shareSheet: createRecordingShareSheet(store),
     device: createSimulatedDevice(store, onAppReady),
-    mapRenderer: createMapLibreRenderer({
-      baseMapUrl: location.origin + BASE_MAP_PATH,
-      workerUrl: `${MAPLIBRE_PATH}/maplibre-gl-worker.mjs`,
-      isOnline: () => !store.getState().settings.isAirplaneMode,
-      subscribeToNetwork: store.subscribe,
-    }),
+    mapRenderer: suspendMapWhileFastForwarding(
+      createMapLibreRenderer({
+        baseMapUrl: location.origin + BASE_MAP_PATH,
+        workerUrl: `${MAPLIBRE_PATH}/maplibre-gl-worker.mjs`,
+        isOnline: () => !store.getState().settings.isAirplaneMode,
+        subscribeToNetwork: store.subscribe,
+      }),
+      store,
+    ),
   };
 }

@@ -10,6 +10,7 @@ import type { SimulatedMotion } from './SimulatedMotion';
 import type { Simulator } from './Simulator';
 
 const SAMPLE_INTERVAL_MS = 1_000;
+const FAST_FORWARD_LINGER_MS = 400;
 
 /** Starts the GPS samples, one each simulated second. */
 export function createSimulator(
@@ -18,6 +19,7 @@ export function createSimulator(
 ): Simulator {
   const runExclusively = pLimit(1);
   let sampledAtMs = clock.getTimeMs();
+  let fastForwardTimer: ReturnType<typeof setTimeout> | undefined;
   const getTimeScale = (): number => store.getState().settings.timeScale;
 
   async function updateWorld(command: WorldCommand): Promise<WorldState> {
@@ -42,8 +44,14 @@ export function createSimulator(
   }
 
   async function runFor(durationS: number): Promise<void> {
+    clearTimeout(fastForwardTimer);
+    store.setState({ isFastForwarding: true });
     for (let second = 0; second < durationS; second++) await advanceTime(SAMPLE_INTERVAL_MS);
     await network.waitForIdle();
+    fastForwardTimer = setTimeout(
+      () => store.setState({ isFastForwarding: false }),
+      FAST_FORWARD_LINGER_MS,
+    );
   }
 
   async function runInRealTime(): Promise<never> {

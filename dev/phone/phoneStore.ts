@@ -55,6 +55,8 @@ export interface PhoneState {
   /** Null unless the vehicle follows a route. */
   remainingRouteM: number | null;
   isBackgroundLocationOn: boolean;
+  /** True during `runFor`, and briefly after it so that consecutive calls count as one. */
+  isFastForwarding: boolean;
   /** Oldest first. */
   events: PhoneEvent[];
   world: WorldState;
@@ -99,13 +101,14 @@ export function createPhoneStore(world: WorldState, settings: Partial<PhoneSetti
         flight: null,
         remainingRouteM: null,
         isBackgroundLocationOn: false,
+        isFastForwarding: false,
         events: [],
         world,
       }),
       {
         name: PHONE_STORAGE_KEY,
         storage: createJSONStorage(() => sessionStorage),
-        partialize: ({ world, events, ...persistedState }) => persistedState,
+        partialize: ({ world, events, isFastForwarding, ...persistedState }) => persistedState,
       },
     ),
   );

@@ -9,7 +9,6 @@ export const EXPORTED_PREVIEW_DIRECTORY = join(CACHE_DIRECTORY, 'preview');
 const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
   // One bundle, so that one request builds all of it.
   EXPO_NO_METRO_LAZY: '1',

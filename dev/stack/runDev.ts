@@ -4,7 +4,8 @@ import { resolve } from 'node:path';
 import { execa, type ResultPromise } from 'execa';
 import getPort from 'get-port';
 import { createProxyMiddleware } from 'http-proxy-middleware';
-import { lanNetwork } from 'lan-network';
+
+import { internalIpV4 } from 'internal-ip';
 import pRetry from 'p-retry';
 
 import { BASE_MAP_PATH, DEMO_LINK_PATH } from '../simulation/previewPaths';
@@ -82,7 +83,7 @@ async function runDev(): Promise<void> {
   );
   await Promise.all([waitForResponse(`${SERVER_URL}/health`), buildPreviewBundle(metroUrl)]);
 
-  const lanAddress = (await lanNetwork()).address;
+  const lanAddress = (await internalIpV4()) ?? 'localhost';
   exitWhenEnded(
     'Metro for the phone',
     runExpo(APP_DIRECTORY, ['start', '--dev-client', '--port', `${PORTS.phoneMetro}`], {

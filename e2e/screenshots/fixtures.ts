@@ -20,6 +20,7 @@ async function setTimeScale(page: Page, timeScale: number) {
 }
 
 async function waitForStillPicture(page: Page) {
+  await page.waitForFunction(() => !window.phone?.store.getState().isFastForwarding);
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   await page.evaluate(() => document.fonts.ready);
   await expect(page.locator('[data-map-state="busy"]').filter({ visible: true })).toHaveCount(0);

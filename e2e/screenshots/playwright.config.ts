@@ -11,7 +11,7 @@ export default defineConfig({
   globalSetup: '../support/preparePreview.ts',
   fullyParallel: true,
   outputDir: join(options.outputDirectory, 'failures'),
-  use: { ...baseConfig.use, screenshot: 'only-on-failure', actionTimeout: 30_000 },
+  use: { ...baseConfig.use, screenshot: 'only-on-failure' },
   projects: options.devices.flatMap((device) =>
     options.themes.flatMap((theme) =>
       options.languages.map((language) => ({
