@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 import { expect, test } from './fixtures';
 import { VIEWER_STATES } from './states';
 
@@ -69,17 +69,29 @@ test('follows the balloon in a very short window', async ({ page, share, viewer 
   await expect(viewer.marker).toBeInViewport();
 });
 
-test.describe('with animations', () => {
-  test.use({ reducedMotion: 'no-preference' });
+test.describe('on a desktop with animations', () => {
+  test.use({ reducedMotion: 'no-preference', viewport: { width: 800, height: 600 } });
 
-  test('stops following after a zoom with the mouse wheel', async ({ page, share, viewer }) => {
-    await share.postFix();
-    await page.goto(share.link);
-    await viewer.waitForMap();
-    await page.mouse.move(200, 200);
-    await page.mouse.wheel(0, 200);
-    await expect(page.getByRole('button', { name: 'Follow the balloon' })).toBeVisible();
-  });
+  const GESTURES = {
+    'a wheel step': (page: Page) => page.mouse.wheel(0, 200),
+    'a zoom button': (page: Page) => page.getByRole('button', { name: 'Zoom in' }).click(),
+    'a drag': async (page: Page) => {
+      await page.mouse.down();
+      await page.mouse.move(500, 300, { steps: 5 });
+      await page.mouse.up();
+    },
+  };
+
+  for (const [name, performGesture] of Object.entries(GESTURES)) {
+    test(`stops following after ${name}`, async ({ page, share, viewer }) => {
+      await share.postFix();
+      await page.goto(share.link);
+      await viewer.waitForMap();
+      await page.mouse.move(600, 200);
+      await performGesture(page);
+      await expect(page.getByRole('button', { name: 'Follow the balloon' })).toBeVisible();
+    });
+  }
 });
 
 test('keeps the position and Navigate without WebGL', async ({ page, share, viewer }) => {

@@ -121,6 +121,8 @@ function showBalloon(
   map.on('movestart', (event) => {
     if (event.originalEvent) setFollowing(false);
   });
+  // A single wheel step starts its movement without an `originalEvent`.
+  map.on('wheel', () => setFollowing(false));
   map.on('resize', () => frameBalloon(0));
   map.on('style.load', renderOverlays);
   map.on('idle', () => (container.dataset.mapState = 'idle'));

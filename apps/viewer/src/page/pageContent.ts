@@ -12,9 +12,9 @@ import type { PositionView, ShareView } from '../shareView';
 const LOW_BATTERY_PERCENT = 20;
 const FRESHNESS_TONES = { live: 'success', stale: 'warning', noRecentUpdate: 'danger' } as const;
 
-export type Tone = 'success' | 'warning' | 'danger' | 'info' | 'neutral';
+type Tone = 'success' | 'warning' | 'danger' | 'info' | 'neutral';
 
-export interface TonedText {
+interface TonedText {
   text: string;
   tone: Tone;
 }
