@@ -1,4 +1,4 @@
-import { featuresContaining } from '@rapideditor/country-coder';
+import { driveSide, featuresContaining } from '@rapideditor/country-coder';
 
 import { toPosition } from './geometry.js';
 import type { LatLon } from './route.js';
@@ -19,4 +19,8 @@ export function isInServerCoverage(point: LatLon): boolean {
   // country-coder groups Crimea under Russia.
   if (featureIds.includes(RUSSIA_ID)) return featureIds.includes(CRIMEA_ID);
   return COVERED_IDS.some((id) => featureIds.includes(id));
+}
+
+export function hasLeftHandTraffic(point: LatLon): boolean {
+  return driveSide(toPosition(point)) === 'left';
 }

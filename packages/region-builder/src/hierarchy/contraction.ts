@@ -1,0 +1,99 @@
+import FlatQueue from 'flatqueue';
+
+import { createIndices } from '../numberList.js';
+import { ARC_SIZE, type ArcGraph, NEIGHBOR } from './arcGraph.js';
+import { type Shortcut, ShortcutFinder } from './shortcutFinder.js';
+
+/** The highest degree that each sweep contracts. */
+const SWEEP_DEGREE_LIMITS = [2, 2, 2, 3, 2, 3, 2, 3, 3, 3, 3, 3, 3];
+const SWEEP_SETTLED_LIMIT = 8;
+const ESTIMATE_SETTLED_LIMIT = 20;
+const CORE_SETTLED_LIMIT = 100;
+const ARC_RATIO_WEIGHT = 4;
+const PROGRESS_INTERVAL = 1024;
+
+/**
+ * Contracts every node of `graph`, and returns the core in the order of contraction. The core is
+ * the part that needs a careful order. Most nodes have a low degree and fall in cheap sweeps.
+ */
+export function contractGraph(graph: ArcGraph, onProgress: (fraction: number) => void): Int32Array {
+  const contraction = new Contraction(graph);
+  let remainingNodes = createIndices(graph.nodeCount);
+  for (const maxDegree of SWEEP_DEGREE_LIMITS) {
+    remainingNodes = contraction.sweepNodes(remainingNodes, maxDegree);
+  }
+  return contraction.contractCore(remainingNodes, onProgress);
+}
+
+class Contraction {
+  private readonly finder: ShortcutFinder;
+  /** The length of the longest upward path of contracted nodes that ends at each node. */
+  private readonly levels: Uint16Array;
+
+  constructor(private readonly graph: ArcGraph) {
+    this.finder = new ShortcutFinder(graph);
+    this.levels = new Uint16Array(graph.nodeCount);
+  }
+
+  /**
+   * Contracts an independent set, so that a sweep adds only one level, and returns the other
+   * nodes. `nodes` is in spatial order, which keeps the memory accesses local.
+   */
+  sweepNodes(nodes: Int32Array, maxDegree: number): Int32Array {
+    const graph = this.graph;
+    const hasContractedNeighbor = new Uint8Array(graph.nodeCount);
+    let remainingCount = 0;
+    for (const node of nodes) {
+      if (graph.degrees[node] > maxDegree || hasContractedNeighbor[node]) {
+        nodes[remainingCount++] = node;
+        continue;
+      }
+      this.contractNode(node, this.finder.findShortcuts(node, SWEEP_SETTLED_LIMIT));
+      for (let arc = graph.getStart(node); arc < graph.getEnd(node); arc += ARC_SIZE) {
+        hasContractedNeighbor[graph.arcs[arc + NEIGHBOR]] = 1;
+      }
+    }
+    return nodes.subarray(0, remainingCount);
+  }
+
+  /** Contracts by priority. A node's priority is recomputed only when it is next in the queue. */
+  contractCore(nodes: Int32Array, onProgress: (fraction: number) => void): Int32Array {
+    const queue = new FlatQueue<number>(nodes.length);
+    for (const node of nodes) {
+      this.levels[node] = 0;
+      queue.push(
+        node,
+        this.getPriority(node, this.finder.findShortcuts(node, ESTIMATE_SETTLED_LIMIT)),
+      );
+    }
+    const order = new Int32Array(nodes.length);
+    let contractedCount = 0;
+    for (let node; (node = queue.pop()) !== undefined;) {
+      const shortcuts = this.finder.findShortcuts(node, CORE_SETTLED_LIMIT);
+      const priority = this.getPriority(node, shortcuts);
+      if (priority > (queue.peekValue() ?? Infinity)) {
+        queue.push(node, priority);
+        continue;
+      }
+      this.contractNode(node, shortcuts);
+      order[contractedCount++] = node;
+      if (contractedCount % PROGRESS_INTERVAL === 0) onProgress(contractedCount / nodes.length);
+    }
+    return order;
+  }
+
+  private getPriority(node: number, shortcuts: Shortcut[]): number {
+    const arcRatio = shortcuts.length / (2 * Math.max(1, this.graph.degrees[node]));
+    return this.levels[node] + ARC_RATIO_WEIGHT * arcRatio;
+  }
+
+  private contractNode(node: number, shortcuts: Shortcut[]): void {
+    const { graph, levels } = this;
+    graph.detachNode(node);
+    for (const { from, to, cost } of shortcuts) graph.addArc(from, to, cost);
+    for (let arc = graph.getStart(node); arc < graph.getEnd(node); arc += ARC_SIZE) {
+      const neighbor = graph.arcs[arc + NEIGHBOR];
+      levels[neighbor] = Math.max(levels[neighbor], levels[node] + 1);
+    }
+  }
+}

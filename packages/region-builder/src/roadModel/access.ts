@@ -1,0 +1,74 @@
+import type { Access } from '@downwind/routing/format';
+
+import type { OsmTags } from '../osm/osmTypes.js';
+
+export type Direction = 'forward' | 'backward';
+
+/** Most specific first. */
+export const ACCESS_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'];
+
+const ACCESS_KEYS_BY_DIRECTION: Record<Direction, string[]> = {
+  forward: ACCESS_KEYS.flatMap((key) => [`${key}:forward`, key]),
+  backward: ACCESS_KEYS.flatMap((key) => [`${key}:backward`, key]),
+};
+
+/** Any other value, such as `permit` or `military`, counts as private. */
+const ACCESS_BY_VALUE = new Map<string, Access>([
+  ['yes', 'open'],
+  ['permissive', 'open'],
+  ['designated', 'open'],
+  ['agricultural', 'agricultural'],
+  ['forestry', 'forestry'],
+  ['destination', 'destination'],
+  ['customers', 'destination'],
+  ['delivery', 'destination'],
+  ['unknown', 'destination'],
+  ['no', 'closed'],
+  ['psv', 'closed'],
+  ['emergency', 'closed'],
+]);
+
+/** Most permissive first. */
+export const ACCESS_LEVELS: readonly Access[] = [
+  'open',
+  'agricultural',
+  'forestry',
+  'destination',
+  'private',
+  'closed',
+];
+
+const MIN_HEIGHT_M = 2.5;
+const METERS_PER_FOOT = 0.3048;
+const INCHES_PER_FOOT = 12;
+
+export function splitList(value: string | undefined): string[] {
+  return (value ?? '')
+    .split(';')
+    .map((entry) => entry.trim())
+    .filter(Boolean);
+}
+
+/** Of a semicolon list, the most permissive entry applies. */
+export function getAccess(tags: OsmTags, direction?: Direction): Access {
+  const keys = direction ? ACCESS_KEYS_BY_DIRECTION[direction] : ACCESS_KEYS;
+  const key = keys.find((candidate) => tags[candidate] !== undefined);
+  if (key === undefined) return 'open';
+  const levels = splitList(tags[key]).map((value) => ACCESS_BY_VALUE.get(value) ?? 'private');
+  return ACCESS_LEVELS.find((level) => levels.includes(level)) ?? 'open';
+}
+
+/** For tags such as `bridge` and `ford`, whose values other than `no` all mean yes. */
+export function isSet(value: string | undefined): boolean {
+  return value !== undefined && value !== 'no';
+}
+
+/** Reads `2.2`, `2,2 m` and `7'6"`. A value such as `default` is no limit. */
+export function isTooLow({ maxheight }: OsmTags): boolean {
+  if (maxheight === undefined) return false;
+  const imperial = /^([\d.]+)\s*(?:'|ft)\s*([\d.]+)?/.exec(maxheight);
+  const heightM = imperial
+    ? (Number(imperial[1]) + Number(imperial[2] ?? 0) / INCHES_PER_FOOT) * METERS_PER_FOOT
+    : parseFloat(maxheight.replace(',', '.'));
+  return heightM < MIN_HEIGHT_M;
+}

@@ -1,0 +1,80 @@
+import { MAX_PAGE_BYTES } from './layout.js';
+
+/**
+ * A page is a sequence of columns of 32-bit integers. Each starts with its length as a varint.
+ * - `unsigned`: a varint per value.
+ * - `delta`: a zigzag varint per difference from the previous value.
+ * - `sparse`: two `delta` columns, the indices and the values of the entries that are not 0.
+ */
+export type ColumnEncoding = 'unsigned' | 'delta' | 'sparse';
+export type PageSchema = Record<string, ColumnEncoding>;
+export type Columns<Schema, Values = Int32Array> = { [Name in keyof Schema]: Values };
+
+interface Cursor {
+  bytes: Uint8Array;
+  position: number;
+}
+
+const MAX_TEXT_CHUNK_LENGTH = 4096;
+
+export function decodeColumns<Schema extends PageSchema>(
+  schema: Schema,
+  bytes: Uint8Array,
+): Columns<Schema> {
+  const cursor = { bytes, position: 0 };
+  const columns: Record<string, Int32Array> = {};
+  for (const name in schema) columns[name] = readColumn(cursor, schema[name]);
+  return columns as Columns<Schema>;
+}
+
+/** Text is a column of UTF-16 code units, because Hermes has no native `TextDecoder`. */
+export function decodeText(codeUnits: Int32Array, start: number, end: number): string {
+  let text = '';
+  for (let index = start; index < end; index += MAX_TEXT_CHUNK_LENGTH) {
+    const chunk = codeUnits.subarray(index, Math.min(end, index + MAX_TEXT_CHUNK_LENGTH));
+    text += Reflect.apply(String.fromCharCode, undefined, chunk);
+  }
+  return text;
+}
+
+function readColumn(cursor: Cursor, encoding: ColumnEncoding): Int32Array {
+  const maxLength = encoding === 'sparse' ? MAX_PAGE_BYTES : cursor.bytes.length;
+  const values = new Int32Array(readLength(cursor, maxLength));
+  if (encoding === 'sparse') {
+    const indices = readColumn(cursor, 'delta');
+    const entries = readColumn(cursor, 'delta');
+    for (let entry = 0; entry < indices.length; entry++) values[indices[entry]] = entries[entry];
+  } else {
+    readVarints(cursor, values, encoding === 'delta');
+  }
+  return values;
+}
+
+const lengthBuffer = new Int32Array(1);
+
+function readLength(cursor: Cursor, maxLength: number): number {
+  readVarints(cursor, lengthBuffer, false);
+  const length = lengthBuffer[0];
+  if (length < 0 || length > maxLength) {
+    throw new RangeError(`column length must be 0 to ${maxLength}, received ${length}`);
+  }
+  return length;
+}
+
+/** One loop without calls: it dominates the time of a route with an empty cache. */
+function readVarints(cursor: Cursor, values: Int32Array, isDelta: boolean): void {
+  const bytes = cursor.bytes;
+  let position = cursor.position;
+  let sum = 0;
+  for (let index = 0, count = values.length; index < count; index++) {
+    let byte = bytes[position++];
+    let value = byte & 0x7f;
+    for (let shift = 7; byte > 0x7f; shift += 7) {
+      byte = bytes[position++];
+      value |= (byte & 0x7f) << shift;
+    }
+    values[index] = isDelta ? (sum = (sum + ((value >>> 1) ^ -(value & 1))) | 0) : value;
+  }
+  if (position > bytes.length) throw new RangeError('column exceeds its page');
+  cursor.position = position;
+}

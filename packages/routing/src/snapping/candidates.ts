@@ -1,0 +1,135 @@
+import { COST_PER_SECOND } from '../format/costs.js';
+import type { WayType } from '../format/header.js';
+import type { ProfileData, RegionData } from '../storage/regionData.js';
+import { getBoxAround, type LocalPlane, projectCenter, type Projection } from './localPlane.js';
+import { crossesObstacle, findObstacles } from './obstacles.js';
+
+/** A position on an edge at which a route could start or end. */
+export interface Candidate {
+  edge: number;
+  projection: Projection;
+  /** The off-network distance plus penalties, in meters. */
+  scoreM: number;
+  /** Whether the edge is connected to a main network. Other candidates may still have a route. */
+  isConnected: boolean;
+}
+
+export interface CandidateQuery {
+  plane: LocalPlane;
+  maxDistanceM: number;
+  /** The bit of an edge's `connectivity` that makes it connected. */
+  connectivityBit: number;
+  /** Candidates may score this much worse than the best connected one. */
+  scoreMarginM: number;
+  maxConnectedCount: number;
+  /** Obstacles do not count for a candidate that is nearer than this. */
+  minObstacleDistanceM: number;
+  /** At least 0. `Infinity` rejects the position. */
+  getPenaltyM(edge: number, wayType: WayType, projection: Projection): number;
+}
+
+interface Selection {
+  candidates: Candidate[];
+  /** No candidate with a higher score is needed. `Infinity` until a connected one is found. */
+  maxScoreM: number;
+}
+
+export const MAX_SNAP_DISTANCE_M = 5000;
+/** Exceeds every off-network distance, so a penalized candidate loses against all others. */
+export const LAST_RESORT_PENALTY_M = MAX_SNAP_DISTANCE_M;
+
+/** The crew carries a basket, so 100 m on foot weigh as much as a detour of about 5 km. */
+const OFF_NETWORK_COST_PER_M = 4 * COST_PER_SECOND;
+const INITIAL_RADIUS_M = 120;
+const RADIUS_GROWTH_FACTOR = 2;
+
+export function getOffNetworkCost(candidate: Candidate): number {
+  return Math.round(candidate.scoreM * OFF_NETWORK_COST_PER_M);
+}
+
+/** Whether a vehicle may stop on the way and the crew can leave it on foot. */
+export function isStoppingAllowed({ roadClass, isRamp, isBridgeOrTunnel }: WayType): boolean {
+  const isThroughRoad = roadClass === 'motorway' || roadClass === 'trunk' || roadClass === 'ferry';
+  return !isThroughRoad && !isRamp && !isBridgeOrTunnel;
+}
+
+/** Widens the search until no edge outside its radius can be among the best candidates. */
+export function findCandidates(
+  data: RegionData,
+  profile: ProfileData,
+  query: CandidateQuery,
+): Candidate[] {
+  let radiusM = Math.min(INITIAL_RADIUS_M, query.maxDistanceM);
+  for (;;) {
+    const selection = selectWithinRadius(data, profile, query, radiusM);
+    if (selection.maxScoreM <= radiusM || radiusM >= query.maxDistanceM)
+      return selection.candidates;
+    radiusM = Math.min(radiusM * RADIUS_GROWTH_FACTOR, selection.maxScoreM, query.maxDistanceM);
+  }
+}
+
+function selectWithinRadius(
+  data: RegionData,
+  profile: ProfileData,
+  query: CandidateQuery,
+  radiusM: number,
+): Selection {
+  const candidates = scoreEdges(data, profile, query, radiusM);
+  const needsObstacles = candidates.length > 0;
+  const obstacles = needsObstacles ? findObstacles(data.lines, query.plane, radiusM) : [];
+  const obstructedCandidates: Candidate[] = [];
+  const selection = selectBest(query, candidates, (candidate) => {
+    const { projection } = candidate;
+    const isObstructed =
+      projection.distanceM >= query.minObstacleDistanceM && crossesObstacle(obstacles, projection);
+    if (isObstructed) obstructedCandidates.push(candidate);
+    return !isObstructed;
+  });
+  if (selection.maxScoreM < Infinity) return selection;
+
+  for (const candidate of obstructedCandidates) candidate.scoreM += LAST_RESORT_PENALTY_M;
+  const lastResort = selectBest(query, obstructedCandidates, () => true);
+  return { ...lastResort, candidates: [...selection.candidates, ...lastResort.candidates] };
+}
+
+/** The profile's edges within `radiusM`, best score first. */
+function scoreEdges(
+  data: RegionData,
+  { costsPerM }: ProfileData,
+  query: CandidateQuery,
+  radiusM: number,
+): Candidate[] {
+  const candidates: Candidate[] = [];
+  data.edges.visitPolylines(getBoxAround(query.plane, radiusM), (page, index, edge) => {
+    const wayType = page.types[index];
+    if (costsPerM[wayType] === Infinity) return;
+    const projection = projectCenter(query.plane, page, index, radiusM);
+    if (!projection) return;
+    const penaltyM = query.getPenaltyM(edge, data.header.wayTypes[wayType], projection);
+    if (penaltyM === Infinity) return;
+    const isConnected = (page.connectivity[index] & query.connectivityBit) !== 0;
+    candidates.push({ edge, projection, scoreM: projection.distanceM + penaltyM, isConnected });
+  });
+  return candidates.sort(
+    (first, second) => first.scoreM - second.scoreM || first.edge - second.edge,
+  );
+}
+
+function selectBest(
+  query: CandidateQuery,
+  sortedCandidates: Candidate[],
+  isAccepted: (candidate: Candidate) => boolean,
+): Selection {
+  const candidates: Candidate[] = [];
+  let maxScoreM = Infinity;
+  let connectedCount = 0;
+  for (const candidate of sortedCandidates) {
+    if (candidate.scoreM > maxScoreM) break;
+    if (!isAccepted(candidate)) continue;
+    candidates.push(candidate);
+    if (!candidate.isConnected) continue;
+    const isFull = ++connectedCount >= query.maxConnectedCount;
+    maxScoreM = Math.min(maxScoreM, candidate.scoreM + (isFull ? 0 : query.scoreMarginM));
+  }
+  return { candidates, maxScoreM };
+}

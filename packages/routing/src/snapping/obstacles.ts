@@ -1,0 +1,55 @@
+import { LINE_TYPES } from '../format/pageSchemas.js';
+import type { PolylineSection } from '../storage/polylineSection.js';
+import { getBoxAround, type LocalPlane, projectCenter, type Projection } from './localPlane.js';
+
+/** A piece of a river, canal, railway or motorway, in the meters of a local plane. */
+export interface Obstacle {
+  distanceM: number;
+  eastsM: number[];
+  northsM: number[];
+}
+
+/** The obstacles within `radiusM` of the plane's center, nearest first. */
+export function findObstacles(
+  lines: PolylineSection,
+  plane: LocalPlane,
+  radiusM: number,
+): Obstacle[] {
+  const obstacles: Obstacle[] = [];
+  lines.visitPolylines(getBoxAround(plane, radiusM), (page, index) => {
+    if (!LINE_TYPES[page.types[index]].isObstacle) return;
+    const projection = projectCenter(plane, page, index, radiusM);
+    if (!projection) return;
+    const obstacle: Obstacle = { distanceM: projection.distanceM, eastsM: [], northsM: [] };
+    for (let point = page.pointStarts[index]; point < page.pointStarts[index + 1]; point++) {
+      obstacle.eastsM.push((page.xs[point] - plane.centerX) * plane.metersPerX);
+      obstacle.northsM.push((page.ys[point] - plane.centerY) * plane.metersPerY);
+    }
+    obstacles.push(obstacle);
+  });
+  return obstacles.sort((first, second) => first.distanceM - second.distanceM);
+}
+
+/** Whether the straight line from the plane's center to `end` crosses an obstacle. */
+export function crossesObstacle(obstacles: Obstacle[], end: Projection): boolean {
+  for (const obstacle of obstacles) {
+    if (obstacle.distanceM > end.distanceM) return false;
+    if (crossesPolyline(obstacle, end.eastM, end.northM)) return true;
+  }
+  return false;
+}
+
+function crossesPolyline({ eastsM, northsM }: Obstacle, eastM: number, northM: number): boolean {
+  // A point's side is its cross product with the line; the sign changes where a segment meets it.
+  let fromSide = eastM * northsM[0] - northM * eastsM[0];
+  for (let point = 1; point < eastsM.length; point++) {
+    const toSide = eastM * northsM[point] - northM * eastsM[point];
+    if (fromSide > 0 !== toSide > 0) {
+      const crossProduct = eastsM[point - 1] * northsM[point] - northsM[point - 1] * eastsM[point];
+      const lineFraction = crossProduct / (toSide - fromSide);
+      if (lineFraction > 0 && lineFraction < 1) return true;
+    }
+    fromSide = toSide;
+  }
+  return false;
+}

@@ -1,0 +1,103 @@
+import { UNITS_PER_DEGREE } from '../format/layout.js';
+import type { WayType } from '../format/header.js';
+import { getTargetBit } from '../format/pageSchemas.js';
+import { getDistanceM } from '../geometry.js';
+import type { LatLon, RouteRequest } from '../route.js';
+import { getEdgeFraction } from '../storage/edgeGeometry.js';
+import { getEdgeLinks, type Link, orientFraction } from '../storage/links.js';
+import type { ProfileData, RegionData } from '../storage/regionData.js';
+import {
+  type Candidate,
+  findCandidates,
+  getOffNetworkCost,
+  isStoppingAllowed,
+  MAX_SNAP_DISTANCE_M,
+} from './candidates.js';
+import { createLocalPlane, type LocalPlane, type Projection } from './localPlane.js';
+
+/** An access point, approached in one direction. */
+export interface Target {
+  link: Link;
+  tailNode: number;
+  fraction: number;
+  /** The cost of the way from the access point to the balloon. */
+  cost: number;
+}
+
+export interface TargetLimits {
+  scoreMarginM: number;
+  maxConnectedCount: number;
+}
+
+export const NEAREST_TARGETS: TargetLimits = { scoreMarginM: 200, maxConnectedCount: 10 };
+export const ALL_TARGETS: TargetLimits = { scoreMarginM: Infinity, maxConnectedCount: Infinity };
+
+const PRIVATE_PENALTY_M = 60;
+const RESTRICTED_PENALTY_M = 5;
+const DRIVEWAY_PENALTY_M = 15;
+/** An access point this near to an excluded one is the same way in. */
+const EXCLUSION_RADIUS_M = 100;
+/** An access point that is this much farther than the excluded ones leads to another field. */
+const MAX_ALTERNATIVE_EXTRA_DISTANCE_M = 1000;
+/** A route enters its last link by this much, so that it never ends on the way before it. */
+const MIN_LAST_LEG_M = 3;
+
+export function findTargets(
+  data: RegionData,
+  profile: ProfileData,
+  { to, excludedAccessPoints = [] }: RouteRequest,
+  limits: TargetLimits,
+): Target[] {
+  const plane = createLocalPlane(to);
+  const candidates = findCandidates(data, profile, {
+    plane,
+    maxDistanceM: getMaxDistanceM(to, excludedAccessPoints),
+    connectivityBit: getTargetBit(profile.profileIndex),
+    scoreMarginM: limits.scoreMarginM,
+    maxConnectedCount: limits.maxConnectedCount,
+    minObstacleDistanceM: 0,
+    getPenaltyM: (_edge, wayType, projection) =>
+      excludedAccessPoints.some((point) => isSameAccessPoint(plane, projection, point))
+        ? Infinity
+        : getStoppingPenaltyM(wayType),
+  });
+  return candidates.flatMap((candidate) => createTargets(data, candidate));
+}
+
+function getMaxDistanceM(to: LatLon, excludedAccessPoints: LatLon[]): number {
+  const nearestExcludedM = Math.min(
+    ...excludedAccessPoints.map((point) => getDistanceM(point, to)),
+  );
+  return Math.min(MAX_SNAP_DISTANCE_M, nearestExcludedM + MAX_ALTERNATIVE_EXTRA_DISTANCE_M);
+}
+
+function isSameAccessPoint(plane: LocalPlane, projection: Projection, point: LatLon): boolean {
+  const eastM = (point.lon * UNITS_PER_DEGREE - plane.centerX) * plane.metersPerX;
+  const northM = (point.lat * UNITS_PER_DEGREE - plane.centerY) * plane.metersPerY;
+  return Math.hypot(eastM - projection.eastM, northM - projection.northM) < EXCLUSION_RADIUS_M;
+}
+
+function getStoppingPenaltyM(wayType: WayType): number {
+  if (!isStoppingAllowed(wayType)) return Infinity;
+  if (wayType.access === 'private') return PRIVATE_PENALTY_M;
+  if (wayType.isDriveway) return DRIVEWAY_PENALTY_M;
+  return wayType.access === 'open' ? 0 : RESTRICTED_PENALTY_M;
+}
+
+function createTargets(data: RegionData, candidate: Candidate): Target[] {
+  const { edge, projection } = candidate;
+  const { segmentIndex, segmentFraction } = projection;
+  const fraction = getEdgeFraction(data.edges, edge, segmentIndex, segmentFraction);
+  const links = getEdgeLinks(data, edge);
+  return links
+    .map((link, index) => ({
+      link,
+      tailNode: links[1 - index].headNode,
+      fraction: Math.max(
+        orientFraction(link.directedEdge, fraction),
+        Math.min(0.5, MIN_LAST_LEG_M / link.lengthM),
+      ),
+      cost: getOffNetworkCost(candidate),
+    }))
+    .filter((target) => target.link.wayType.access !== 'closed');
+}
