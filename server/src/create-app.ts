@@ -8,6 +8,7 @@ import type { Config } from './config/config.js';
 import { PostgresIoAdapter } from './database/postgres-io.adapter.js';
 import { runMigrations } from './database/run-migrations.js';
 import { configureHttp } from './http/configure-http.js';
+import { PrototypeStableExpressAdapter } from './http/prototype-stable-express.adapter.js';
 
 /** Applies pending migrations and assembles the application, which does not listen yet. */
 export async function createApp(
@@ -16,13 +17,17 @@ export async function createApp(
 ): Promise<NestExpressApplication> {
   const { config } = dependencies;
   await runMigrations(config.DATABASE_URL);
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.register(dependencies), {
-    logger,
-    bodyParser: false,
-    abortOnError: false,
-  });
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.register(dependencies),
+    new PrototypeStableExpressAdapter(),
+    {
+      logger,
+      bodyParser: false,
+      abortOnError: false,
+    },
+  );
   configureHttp(app, config);
-  app.useWebSocketAdapter(new PostgresIoAdapter(app, config.DATABASE_URL));
+  app.useWebSocketAdapter(await PostgresIoAdapter.connect(app, config.DATABASE_URL));
   return app;
 }
 

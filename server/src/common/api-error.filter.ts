@@ -20,7 +20,8 @@ function convertHttpException(exception: HttpException): ApiError {
   if (exception.cause instanceof SyntaxError) {
     return new ApiError('invalid_request', 'body: expected a JSON object');
   }
-  return new ApiError('invalid_request', exception.message);
+  // Such as 415 for an unknown charset, or 416 for a Range past the end of a file.
+  return new ApiError('invalid_request', exception.message, exception.getStatus());
 }
 
 /** Converts anything thrown into the error for the client, and logs what was not expected. */

@@ -46,12 +46,9 @@ export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     message: string,
+    readonly status: HttpStatus = STATUS_BY_CODE[code],
   ) {
     super(message);
-  }
-
-  get status(): HttpStatus {
-    return STATUS_BY_CODE[this.code];
   }
 
   toBody(): ApiErrorBody {

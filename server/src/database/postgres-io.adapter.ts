@@ -37,12 +37,19 @@ function createAdapterPool(databaseUrl: string): pg.Pool {
 
 /** Connects the Socket.IO servers of all instances on one database through LISTEN and NOTIFY. */
 export class PostgresIoAdapter extends IoAdapter {
-  private readonly pool: pg.Pool;
+  static async connect(app: INestApplication, databaseUrl: string): Promise<PostgresIoAdapter> {
+    const pool = createAdapterPool(databaseUrl);
+    // With a connection already open, the adapter listens before the first viewer arrives.
+    await pool.query('SELECT 1');
+    return new PostgresIoAdapter(app, pool);
+  }
 
-  constructor(app: INestApplication, databaseUrl: string) {
+  private constructor(
+    app: INestApplication,
+    private readonly pool: pg.Pool,
+  ) {
     // One socket occupies at most one database connection, and is closed if it floods the queue.
     super(app, { maxConcurrentMessages: 1, maxWaitingMessages: 2 * MAX_ROOMS_PER_SOCKET });
-    this.pool = createAdapterPool(databaseUrl);
   }
 
   override createIOServer(port: number | undefined, options?: Partial<ServerOptions>): Server {

@@ -7,7 +7,7 @@ import { MAX_BODY_BYTES } from '../common/limits.js';
 import { validationPipe } from '../common/validation.pipe.js';
 import type { Config } from '../config/config.js';
 import { createRateLimits } from './rate-limits.js';
-import { createSecurityHeaders, setPrivacyHeaders } from './security-headers.js';
+import { createViewerHeaders, setCommonHeaders } from './security-headers.js';
 
 const PREFLIGHT_MAX_AGE_S = 7_200;
 /** Above the 60 s of common proxies, which otherwise reuse a connection as the server closes it. */
@@ -17,12 +17,15 @@ export function configureHttp(app: NestExpressApplication, config: Config): void
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.set('trust proxy', config.TRUST_PROXY);
   app.set('etag', false);
+  app.disable('x-powered-by');
 
-  app.use(createSecurityHeaders(config), setPrivacyHeaders);
+  app.use(setCommonHeaders);
+  // Uploads and polls are nearly all of the traffic. They are small JSON, and skip these two.
+  app.use(['/s', '/assets'], createViewerHeaders(config));
+  app.use(['/s', '/assets', '/route'], compression());
   // Any origin may call the API: it has no cookies, so a page gains nothing from its visitor.
   app.enableCors({ maxAge: PREFLIGHT_MAX_AGE_S, exposedHeaders: ['Retry-After', 'Content-Range'] });
   app.use(createRateLimits(config));
-  app.use(compression());
   // Every body is read as JSON, so that a wrong Content-Type cannot make it count as absent.
   app.useBodyParser('json', { limit: MAX_BODY_BYTES, type: () => true });
   app.use(

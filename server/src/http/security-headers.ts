@@ -14,7 +14,7 @@ function getSocketOrigins(config: Config): string[] {
   return config.PUBLIC_URL ? [new URL(config.PUBLIC_URL).origin.replace(/^http/, 'ws')] : [];
 }
 
-export function createSecurityHeaders(config: Config): RequestHandler {
+export function createViewerHeaders(config: Config): RequestHandler {
   const mapOrigins = getMapOrigins(config);
   return helmet({
     contentSecurityPolicy: {
@@ -37,9 +37,10 @@ export function createSecurityHeaders(config: Config): RequestHandler {
   });
 }
 
-/** Static assets replace `Cache-Control`; every other response keeps it. */
-export const setPrivacyHeaders: RequestHandler = (_request, response, next) => {
+/** Only viewer assets and region packages replace `Cache-Control`. */
+export const setCommonHeaders: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
   response.setHeader('X-Robots-Tag', 'noindex, nofollow');
+  response.setHeader('X-Content-Type-Options', 'nosniff');
   next();
 };

@@ -3,6 +3,8 @@ import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule, type SwaggerDocumentOptions } from '@nestjs/swagger';
 import { z } from 'zod';
 import { AppModule } from '../app.module.js';
+import { systemClock } from '../common/clock.js';
+import { parseConfig } from '../config/config.js';
 
 /** Converts to JSON Schema 2020-12: unlike the default, OpenAPI 3.0, it can express tuples. */
 const convertSchema: SwaggerDocumentOptions['standardSchemaConverter'] = (schema) => {
@@ -12,7 +14,9 @@ const convertSchema: SwaggerDocumentOptions['standardSchemaConverter'] = (schema
 };
 
 // Preview mode resolves the module graph without instantiating providers, so no database is needed.
-const app = await NestFactory.create(AppModule, { preview: true, logger: ['error'] });
+const config = parseConfig({ DATABASE_URL: 'postgres://unused' });
+const appModule = AppModule.register({ config, clock: systemClock });
+const app = await NestFactory.create(appModule, { preview: true, logger: ['error'] });
 const metadata = new DocumentBuilder()
   .setOpenAPIVersion('3.1.0')
   .setTitle('Downwind')

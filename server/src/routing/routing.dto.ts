@@ -12,7 +12,10 @@ import {
 import { z } from 'zod';
 import { bearingSchema, latitudeSchema, longitudeSchema } from '../common/coordinates.dto.js';
 
-const latLonSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema }).meta({ id: 'LatLon' });
+// The engine rejects the poles.
+const latLonSchema = z
+  .object({ lat: z.number().gt(-90).lt(90), lon: longitudeSchema })
+  .meta({ id: 'LatLon' });
 
 export const routeRequestSchema = z
   .object({

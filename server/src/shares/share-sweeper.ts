@@ -1,23 +1,33 @@
 import { Injectable } from '@nestjs/common';
-import { Cron, CronExpression } from '@nestjs/schedule';
+import { Interval } from '@nestjs/schedule';
 import { logError } from '../common/error-log.js';
 import { SharesGateway } from './shares.gateway.js';
 import { SharesService } from './shares.service.js';
 
-/** The expiry timer. It keeps no state, so a restart or another instance changes nothing. */
+export const SWEEP_INTERVAL_NAME = 'sweepShares';
+/** Viewers get `ended` within 2 s of expiry: one interval, plus the time of the queries. */
+const SWEEP_INTERVAL_MS = 1_000;
+
+/** The expiry timer. It works from the database alone, so a restart loses nothing. */
 @Injectable()
 export class ShareSweeper {
+  private isSweeping = false;
+
   constructor(
     private readonly sharesService: SharesService,
     private readonly gateway: SharesGateway,
   ) {}
 
-  @Cron(CronExpression.EVERY_SECOND, { waitForCompletion: true })
+  @Interval(SWEEP_INTERVAL_NAME, SWEEP_INTERVAL_MS)
   async sweepShares(): Promise<void> {
+    if (this.isSweeping) return;
+    this.isSweeping = true;
     try {
       await this.sharesService.sweepShares(this.gateway.getWatchedShareIds());
     } catch (error) {
       logError('Expiry sweep failed', error);
+    } finally {
+      this.isSweeping = false;
     }
   }
 }

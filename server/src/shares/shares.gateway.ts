@@ -1,3 +1,4 @@
+import type { BeforeApplicationShutdown } from '@nestjs/common';
 import {
   ConnectedSocket,
   MessageBody,
@@ -6,10 +7,12 @@ import {
   WebSocketGateway,
   WebSocketServer,
 } from '@nestjs/websockets';
+import { Subject } from 'rxjs';
 import type { Server, Socket } from 'socket.io';
 import { toApiError } from '../common/api-error.filter.js';
 import type { ApiErrorCode } from '../common/api-error.js';
 import { MAX_ROOMS_PER_SOCKET, MAX_SOCKET_MESSAGE_BYTES } from '../common/limits.js';
+import { batchFixes } from './batch-fixes.js';
 import { type PositionFix, shareIdSchema, type ShareSnapshot } from './shares.dto.js';
 import { SharesService } from './shares.service.js';
 
@@ -21,7 +24,7 @@ interface ViewerEvents {
 }
 
 interface InstanceEvents {
-  fix(fix: PositionFix): void;
+  fixes(fixes: PositionFix[]): void;
 }
 
 @WebSocketGateway({
@@ -29,21 +32,27 @@ interface InstanceEvents {
   maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES,
   serveClient: false,
 })
-export class SharesGateway implements OnGatewayInit {
+export class SharesGateway implements OnGatewayInit, BeforeApplicationShutdown {
   @WebSocketServer()
   private readonly server!: Server<object, ViewerEvents, InstanceEvents>;
+  private readonly shutdown = new Subject<void>();
 
   constructor(private readonly sharesService: SharesService) {}
 
   afterInit(): void {
-    // A cluster-wide broadcast would hold back this instance's viewers until PostgreSQL has
-    // answered the NOTIFY, so they are served first and the other instances separately.
-    this.sharesService.savedFixes.subscribe((fix) => {
-      this.emitFix(fix);
-      this.server.serverSideEmit('fix', fix);
-    });
-    this.server.on('fix', (fix) => this.emitFix(fix));
+    const { savedFixes } = this.sharesService;
+    // A cluster-wide broadcast would cost one NOTIFY per fix, and hold back this instance's viewers
+    // until PostgreSQL has answered it. They are served at once, and other instances in batches.
+    savedFixes.subscribe((fix) => this.emitFix(fix));
+    batchFixes(savedFixes, this.shutdown).subscribe((fixes) =>
+      this.server.serverSideEmit('fixes', fixes),
+    );
+    this.server.on('fixes', (fixes) => fixes.forEach((fix) => this.emitFix(fix)));
     this.sharesService.endedShareIds.subscribe((shareId) => this.closeRoom(shareId));
+  }
+
+  beforeApplicationShutdown(): void {
+    this.shutdown.next();
   }
 
   /** The return value is the acknowledgement. */

@@ -1,0 +1,19 @@
+/** The messages between the routing service and its worker threads. */
+
+import type { RoutingErrorCode } from '@downwind/routing';
+
+export interface RouteWorkerData {
+  /** In the order in which they are tried. */
+  packagePaths: string[];
+}
+
+export type RouteOutcome =
+  /** Serialized in the worker, so that a long geometry costs the relay's thread only a copy. */
+  | { kind: 'route'; routeJson: string }
+  | { kind: 'error'; code: RoutingErrorCode | 'service_unavailable'; message: string };
+
+export interface RouteTaskResult {
+  outcome: RouteOutcome;
+  /** One message for each package that could not be opened, or had a corrupt page. */
+  packageErrors: string[];
+}
