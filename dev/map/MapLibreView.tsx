@@ -1,14 +1,26 @@
-import { MAP_COLORS, MAP_SOURCE_IDS, type MapSourceId } from '@downwind/core/map';
+import {
+  addOverlays,
+  BASE_SOURCE_ID,
+  MAP_COLORS,
+  MAP_SOURCE_IDS,
+  type MapSourceId,
+} from '@downwind/core/map';
 import type { CameraMove, MapViewProps } from '@downwind/mobile/src/services/MapRenderer';
 import type { FeatureCollection } from 'geojson';
-import { Map as MapLibreMap, type GeoJSONSource, type StyleSpecification } from 'maplibre-gl';
+import {
+  Map as MapLibreMap,
+  type GeoJSONSource,
+  type StyleSpecification,
+  type VectorTileSource,
+} from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 
 import { MapLibreMarker } from './MapLibreMarker';
-import { ATTRIBUTION } from './previewStyle';
+import { LABEL_FONT } from './previewStyle';
 
 interface MapLibreViewProps extends MapViewProps {
-  mapStyle: StyleSpecification;
+  baseMapUrl: string;
+  isOnline: boolean;
 }
 
 const LINEAR_EASING = { easing: (progress: number): number => progress };
@@ -23,6 +35,14 @@ function moveCamera(map: MapLibreMap, move: CameraMove, isAnimated: boolean): vo
     duration: isAnimated ? move.durationMs : 0,
     ...(move.easing === 'linear' && LINEAR_EASING),
   });
+}
+
+/** With no network there are no tiles, as on a phone whose tile cache is empty. */
+function removeTileLayers(style: StyleSpecification): StyleSpecification {
+  const layers = style.layers.filter(
+    (layer) => layer.type === 'background' || layer.source !== BASE_SOURCE_ID,
+  );
+  return { ...style, layers };
 }
 
 /** Screenshots wait for `data-map-state="idle"`. */
@@ -44,18 +64,22 @@ function SourceData({ map, sourceId, data }: SourceDataProps): null {
 }
 
 export function MapLibreView(props: MapLibreViewProps): ReactElement {
-  const { mapStyle, theme, sources, markers, camera, padding } = props;
+  const { baseMapUrl, isOnline, theme, sources, markers, camera, padding } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const hasCameraRef = useRef(false);
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const [styleLoadCount, setStyleLoadCount] = useState(0);
+  const [attribution, setAttribution] = useState<string>();
   const reportUserPan = useEffectEvent(props.onUserPan);
   const reportViewport = useEffectEvent(props.onViewportChange);
 
   useEffect(() => {
     if (!containerRef.current) return;
     const newMap = new MapLibreMap({ container: containerRef.current, attributionControl: false });
-    newMap.on('style.load', () => setStyleLoadCount((count) => count + 1));
+    newMap.on('style.load', () => {
+      setAttribution(newMap.getSource<VectorTileSource>(BASE_SOURCE_ID)?.serialize().attribution);
+      setStyleLoadCount((count) => count + 1);
+    });
     newMap.on('dataloading', () => setMapState(newMap, 'busy'));
     newMap.on('idle', () => setMapState(newMap, 'idle'));
     newMap.on('move', (event) => {
@@ -69,8 +93,12 @@ export function MapLibreView(props: MapLibreViewProps): ReactElement {
   }, []);
 
   useEffect(() => {
-    map?.setStyle(mapStyle, { diff: false });
-  }, [map, mapStyle]);
+    map?.setStyle(`${baseMapUrl}/style.json?theme=${theme}`, {
+      diff: false,
+      transformStyle: (_, style) =>
+        addOverlays(isOnline ? style : removeTileLayers(style), theme, LABEL_FONT),
+    });
+  }, [map, baseMapUrl, theme, isOnline]);
 
   useEffect(() => {
     if (!map || !camera) return;
@@ -100,7 +128,7 @@ export function MapLibreView(props: MapLibreViewProps): ReactElement {
           textShadow: `0 0 3px ${MAP_COLORS[theme].labelHalo}`,
         }}
       >
-        {ATTRIBUTION}
+        {attribution}
       </div>
     </div>
   );

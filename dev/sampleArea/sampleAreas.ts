@@ -20,7 +20,7 @@ export interface SampleArea {
   landingField: LatLon;
 }
 
-const HESSE_LANDING_FIELD = { lat: 50.9436, lon: 9.58857 };
+const HESSE_LANDING_FIELD = { lat: 50.94315, lon: 9.59571 };
 const FRANCE_LANDING_FIELD = { lat: 45.8246, lon: 2.48129 };
 
 export const SAMPLE_AREAS: Record<'hesse' | 'france', SampleArea> = {
@@ -66,22 +66,22 @@ export const SAMPLE_AREAS: Record<'hesse' | 'france', SampleArea> = {
     riverName: 'Aue',
     motorwayRef: 'A 47',
     roadRefs: ['B 259', 'L 3114', 'L 3208', 'K 21', 'K 34', 'K 18', 'K 52'],
-    crewStart: { lat: 50.94481, lon: 9.54743 },
+    crewStart: { lat: 50.94539, lon: 9.55082 },
     flightLine: [
-      { lat: 50.9265, lon: 9.514 },
-      { lat: 50.92744, lon: 9.51933 },
-      { lat: 50.9282, lon: 9.52465 },
-      { lat: 50.92869, lon: 9.52998 },
-      { lat: 50.92898, lon: 9.53531 },
-      { lat: 50.92926, lon: 9.54063 },
-      { lat: 50.92977, lon: 9.54596 },
-      { lat: 50.93073, lon: 9.55129 },
-      { lat: 50.93221, lon: 9.55661 },
-      { lat: 50.93414, lon: 9.56194 },
-      { lat: 50.93631, lon: 9.56726 },
-      { lat: 50.93846, lon: 9.57259 },
-      { lat: 50.94041, lon: 9.57792 },
-      { lat: 50.94209, lon: 9.58324 },
+      { lat: 50.9275, lon: 9.521 },
+      { lat: 50.92869, lon: 9.52634 },
+      { lat: 50.92968, lon: 9.53167 },
+      { lat: 50.93038, lon: 9.53701 },
+      { lat: 50.93082, lon: 9.54235 },
+      { lat: 50.93118, lon: 9.54768 },
+      { lat: 50.93171, lon: 9.55302 },
+      { lat: 50.93261, lon: 9.55836 },
+      { lat: 50.93395, lon: 9.56369 },
+      { lat: 50.93565, lon: 9.56903 },
+      { lat: 50.93752, lon: 9.57436 },
+      { lat: 50.93932, lon: 9.5797 },
+      { lat: 50.94086, lon: 9.58504 },
+      { lat: 50.9421, lon: 9.59037 },
       HESSE_LANDING_FIELD,
     ],
     landingField: HESSE_LANDING_FIELD,
@@ -124,7 +124,7 @@ export const SAMPLE_AREAS: Record<'hesse' | 'france', SampleArea> = {
     riverName: 'La Vône',
     motorwayRef: 'A 73',
     roadRefs: ['N 143', 'D 941', 'D 996', 'D 27', 'D 10', 'D 39', 'D 204'],
-    crewStart: { lat: 45.82569, lon: 2.51842 },
+    crewStart: { lat: 45.82462, lon: 2.51524 },
     flightLine: [
       { lat: 45.8415, lon: 2.549 },
       { lat: 45.84058, lon: 2.54416 },

@@ -23,7 +23,10 @@ const TILE_PATH = /\/tiles\/(\d{1,2})\/(\d+)\/(\d+)\.pbf$/;
  * Serves a map of the .osm.pbf files under any path prefix: `style.json`, with `?theme=night` for
  * the night style, and its vector tiles.
  */
-export function createBaseMapHandler(osmPbfPaths: string[]): RequestListener {
+export function createBaseMapHandler(
+  osmPbfPaths: string[],
+  attribution = '© OpenStreetMap contributors',
+): RequestListener {
   const features = osmPbfPaths.flatMap(readTileFeatures);
   const layers = Object.entries(LAYER_MIN_ZOOMS).map(([name, minZoom]) => {
     const layerFeatures = features.filter(({ layerName }) => layerName === name);
@@ -47,7 +50,9 @@ export function createBaseMapHandler(osmPbfPaths: string[]): RequestListener {
     if (styleMatch) {
       const theme = url.searchParams.get('theme') === 'night' ? 'night' : 'day';
       response.setHeader('Content-Type', 'application/json');
-      response.end(JSON.stringify(createPreviewBaseStyle(theme, url.origin + styleMatch[1])));
+      response.end(
+        JSON.stringify(createPreviewBaseStyle(theme, url.origin + styleMatch[1], attribution)),
+      );
     } else if (tileMatch) {
       const [zoom, x, y] = tileMatch.slice(1).map(Number);
       response.setHeader('Content-Type', 'application/vnd.mapbox-vector-tile');

@@ -1,6 +1,5 @@
-import { estimateDrift, type PositionFix } from '@downwind/core';
+import { estimateDrift, type DriftEstimate, type PositionFix } from '@downwind/core';
 import type { LatLon } from '@downwind/routing/route';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { getShareStatus, type ReceivedShare } from '../features/receivedShares';
@@ -12,19 +11,18 @@ const EMPTY_TRAIL: readonly PositionFix[] = [];
 interface BalloonOverlay {
   balloon: (LatLon & { status: 'live' | 'stale' | 'landed' }) | null;
   trail: readonly LatLon[];
-  driftMarks: (LatLon & { label: string })[] | undefined;
+  drift: DriftEstimate | null;
 }
 
 /** The `FlightMap` props that draw a received share. Renders when the fix turns stale. */
 export function useBalloonOverlay(share: ReceivedShare): BalloonOverlay {
-  const { t } = useTranslation('core');
   const trail = useStore(
     useFeatures().receivedShares.store,
     (state) => state.watched[share.shareId]?.trail ?? EMPTY_TRAIL,
   );
   const status = useTimeSelector((timeMs) => getShareStatus(share, timeMs));
   const fix = share.lastFix;
-  if (!fix) return { balloon: null, trail, driftMarks: undefined };
+  if (!fix) return { balloon: null, trail, drift: null };
 
   const isStale = status === 'stale' || status === 'noRecentUpdate';
   const drift = isStale ? null : estimateDrift(fix, trail, Date.parse(fix.recordedAt));
@@ -35,11 +33,6 @@ export function useBalloonOverlay(share: ReceivedShare): BalloonOverlay {
       status: isStale ? 'stale' : fix.isLanded ? 'landed' : 'live',
     },
     trail,
-    driftMarks: drift
-      ? [
-          { ...drift.in5Minutes, label: t('drift.minutes', { minutes: 5 }) },
-          { ...drift.in10Minutes, label: t('drift.minutes', { minutes: 10 }) },
-        ]
-      : undefined,
+    drift,
   };
 }

@@ -1,7 +1,7 @@
 import type { MapLine, MapLineClass, Place } from '@downwind/routing/region-package';
 import type { FeatureCollection } from 'geojson';
 
-import { createCollection, createLineFeatures, createPointFeature } from './overlaySources';
+import { createCollection, createPointFeature } from './overlaySources';
 
 /** The GeoJSON sources of the offline map, which come from region packages. */
 export const REGION_SOURCE_IDS = ['regionLines', 'regionPlaces'] as const;
@@ -20,9 +20,20 @@ const LINE_PROPERTIES: Record<MapLineClass, { class: string; type?: string }> = 
   railway: { class: 'major_rail' },
 };
 
+/** One feature for each class, which is far less JSON than one for each of thousands of lines. */
 export function createRegionLineData(lines: readonly MapLine[]): FeatureCollection {
+  const lineClasses = new Set(lines.map((line) => line.lineClass));
   return createCollection(
-    lines.flatMap((line) => createLineFeatures(line.geometry, LINE_PROPERTIES[line.lineClass])),
+    [...lineClasses].map((lineClass) => ({
+      type: 'Feature',
+      properties: LINE_PROPERTIES[lineClass],
+      geometry: {
+        type: 'MultiLineString',
+        coordinates: lines
+          .filter((line) => line.lineClass === lineClass)
+          .map((line) => line.geometry),
+      },
+    })),
   );
 }
 

@@ -61,7 +61,7 @@ export function BalloonMap({ share, onBack }: BalloonMapProps): ReactElement {
   const preview = useRoutePreview(ownPosition, fix, profile);
   const { isFollowing, suspendFollowing, resumeFollowing } = useCameraFollow();
   const runLocationIntent = useLocationIntent();
-  const camera = getOverviewCamera([overlay.balloon, overlay.driftMarks?.[0], ownPosition]);
+  const camera = getOverviewCamera([overlay.balloon, overlay.drift?.in5Minutes, ownPosition]);
   const isCompact = useSafeAreaFrame().height < MIN_FULL_SHEET_FRAME_HEIGHT;
   const tiles = fix ? <BalloonTiles fix={fix} ownPosition={ownPosition} /> : undefined;
 

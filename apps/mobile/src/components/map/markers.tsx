@@ -24,18 +24,19 @@ type MarkerImage = Pick<MapMarker, 'image' | 'imageId' | 'width' | 'height' | 'a
 // Markers carry a white outline, so they look the same by day and by night.
 const { surface: WHITE, ink: INK, primary: RED } = dayTheme.colors;
 const BLUE = MAP_COLORS.day.route;
+const BALLOON_SCALE = 0.9;
 
 function defineBalloonImage(status: BalloonStatus, badge?: ReactNode): MarkerImage {
   const palette = BALLOON_PALETTES[status === 'stale' ? 'stale' : 'live'];
   return {
     imageId: `balloon-${status}`,
     image: (
-      <BalloonArtwork height={BALLOON_HEIGHT} palette={palette}>
+      <BalloonArtwork height={BALLOON_HEIGHT * BALLOON_SCALE} palette={palette}>
         {badge}
       </BalloonArtwork>
     ),
-    width: BALLOON_WIDTH,
-    height: BALLOON_HEIGHT,
+    width: BALLOON_WIDTH * BALLOON_SCALE,
+    height: BALLOON_HEIGHT * BALLOON_SCALE,
     anchor: 'bottom',
   };
 }

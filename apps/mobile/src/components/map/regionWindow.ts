@@ -13,7 +13,8 @@ const LOCAL_LINES: MapLineClass[] = [...THROUGH_LINES, 'minor', 'firmTrack', 'so
 
 /** Highest first. A window grows as the zoom level drops, so it holds fewer classes. */
 const DETAIL_LEVELS: { zoom: number; lineClasses: MapLineClass[] }[] = [
-  { zoom: 13, lineClasses: [...LOCAL_LINES, 'service'] },
+  { zoom: 14, lineClasses: [...LOCAL_LINES, 'service'] },
+  { zoom: 13, lineClasses: LOCAL_LINES },
   { zoom: 12, lineClasses: LOCAL_LINES },
   { zoom: 11, lineClasses: THROUGH_LINES },
   { zoom: 10, lineClasses: THROUGH_LINES },

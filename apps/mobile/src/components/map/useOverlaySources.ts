@@ -3,12 +3,12 @@ import {
   createPathData,
   createRouteData,
   EMPTY_COLLECTION,
-  type DriftMark,
   type OverlaySourceId,
 } from '@downwind/core/map';
 import { toLatLon, type LatLon, type Route } from '@downwind/routing';
 import type { FeatureCollection } from 'geojson';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useStableValue } from './useStableValue';
 
@@ -29,7 +29,7 @@ export interface OverlayContent {
   /** Grows at its end, or is replaced by a path of new point objects. */
   flightPath?: readonly LatLon[];
   trail?: readonly LatLon[];
-  driftMarks?: readonly DriftMark[] | null;
+  drift?: { in5Minutes: LatLon; in10Minutes: LatLon } | null;
 }
 
 type Sources<Id extends OverlaySourceId> = Record<Id, FeatureCollection>;
@@ -71,6 +71,19 @@ function useRouteSources(content: OverlayContent): Sources<'routeNear' | 'routeF
   return { routeNear, routeFar };
 }
 
+function useDriftSources({ balloon, drift }: OverlayContent): Sources<'drift' | 'driftLabels'> {
+  const { t } = useTranslation('core');
+  const data = useStableValue(
+    balloon && drift
+      ? createDriftData(balloon, [
+          { ...drift.in5Minutes, label: t('drift.minutes', { minutes: 5 }) },
+          { ...drift.in10Minutes, label: t('drift.minutes', { minutes: 10 }) },
+        ])
+      : EMPTY_COLLECTION,
+  );
+  return { drift: data, driftLabels: data };
+}
+
 function getOffNetworkPoints({ balloon, ownPosition, route, isOnFoot }: OverlayContent): LatLon[] {
   const routeEnd = route?.geometry.at(-1);
   const start = isOnFoot ? ownPosition : routeEnd && toLatLon(routeEnd);
@@ -81,16 +94,12 @@ function getOffNetworkPoints({ balloon, ownPosition, route, isOnFoot }: OverlayC
 
 /** Each source keeps its identity until what it draws changes. */
 export function useOverlaySources(content: OverlayContent): Sources<OverlaySourceId> {
-  const { balloon, driftMarks, flightPath = NO_POINTS, trail = NO_POINTS } = content;
-  const drift = useStableValue(
-    balloon && driftMarks ? createDriftData(balloon, driftMarks) : EMPTY_COLLECTION,
-  );
+  const { flightPath = NO_POINTS, trail = NO_POINTS } = content;
   return {
     ...useFlightPathSources(flightPath),
     ...useRouteSources(content),
     trail: useMemo(() => createPathData(trail), [trail]),
     offNetwork: useStableValue(createPathData(getOffNetworkPoints(content))),
-    drift,
-    driftLabels: drift,
+    ...useDriftSources(content),
   };
 }

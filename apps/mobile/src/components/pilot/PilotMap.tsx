@@ -17,26 +17,20 @@ interface PilotMapProps {
 }
 
 export function PilotMap({ share, padding, cameraFollow }: PilotMapProps): ReactElement {
-  const { t } = useTranslation(['pilot', 'core']);
+  const { t } = useTranslation('pilot');
   const state = useSharingState((sharingState) => sharingState);
   // After a restart, the end of the recorded path stands in until the first sample.
   const sample = getBestSample(state.instruments);
   const position = sample ?? state.flight.lastPoint;
   const point = position && { lat: position.lat, lon: position.lon };
   const flyingStatus = sample && !state.isGpsLost ? 'live' : 'stale';
-  const drift = getOwnDrift(state);
 
   return (
     <FlightMap
       accessibilityLabel={t('map.label')}
       balloon={point && { ...point, status: share.isLanded ? 'landed' : flyingStatus }}
       flightPath={state.flight.displayPath}
-      driftMarks={
-        drift && [
-          { ...drift.in5Minutes, label: t('core:drift.minutes', { minutes: 5 }) },
-          { ...drift.in10Minutes, label: t('core:drift.minutes', { minutes: 10 }) },
-        ]
-      }
+      drift={getOwnDrift(state)}
       camera={point && cameraFollow.isFollowing ? { mode: 'center', point, zoom: ZOOM } : null}
       padding={padding}
       onUserPan={cameraFollow.suspendFollowing}
