@@ -31,7 +31,9 @@ export function Notice({
       style={[styles.notice, isFloating && styles.floating, { backgroundColor: fill }]}
     >
       <View style={styles.row}>
-        <Icon size={20} color={text} />
+        <View>
+          <Icon size={20} color={text} />
+        </View>
         <View style={styles.texts}>
           <Text variant="bodyStrong" tone={tone}>
             {title}
