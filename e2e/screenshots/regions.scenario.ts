@@ -4,7 +4,7 @@ import { test } from './fixtures';
 const REGION = { name: 'France' };
 
 async function openSettings(phone: Phone) {
-  await phone.tap(phone.t('settings'));
+  await phone.tap(phone.t('home:settings'));
   await phone.waitForText(phone.t('regions:title'));
 }
 

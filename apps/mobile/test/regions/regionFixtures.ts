@@ -12,7 +12,7 @@ export const VIEWPORT: [number, number, number, number] = [8.7, 49.8, 8.9, 49.9]
 export function offerRegion(services: FakeServices, fields = {}, bytes = YORKSHIRE_BYTES) {
   const offer = {
     region: 'north_yorkshire',
-    dataVersion: '2027-01-01',
+    dataVersion: '2027-01-01-5ac1e2f0',
     formatVersion: PACKAGE_FORMAT_VERSION,
     bbox: VIEWPORT,
     sizeBytes: bytes.length,

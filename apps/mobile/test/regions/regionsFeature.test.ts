@@ -20,7 +20,7 @@ import {
 } from './regionFixtures';
 
 const REGION = 'north_yorkshire';
-const NEWER = { dataVersion: '2027-02-01' };
+const NEWER = { dataVersion: '2027-02-01-09b7d3c4' };
 let services: FakeServices;
 
 async function launchFeature() {
@@ -92,6 +92,21 @@ describe('bundled package', () => {
   it('does not replace a newer download', async () => {
     await installOffer(await launchFeature(), { region: 'hesse', ...NEWER }, HESSE_BYTES);
     expect(getVersions(await launchFeature())).toEqual([NEWER.dataVersion]);
+  });
+
+  it('does not replace a download that has no date', async () => {
+    await installOffer(
+      await launchFeature(),
+      { region: 'hesse', dataVersion: '09b7d3c4' },
+      HESSE_BYTES,
+    );
+    expect(getVersions(await launchFeature())).toEqual(['09b7d3c4']);
+  });
+
+  it('replaces an older download', async () => {
+    await installOffer(await launchFeature(), { region: 'hesse', ...NEWER }, HESSE_BYTES);
+    services.regionStorage.setBundledPackage(HESSE_BYTES, 'hesse', '2027-03-01-00000000');
+    expect(getVersions(await launchFeature())).toEqual(['2027-03-01-00000000']);
   });
 
   it('is repaired on the launch after its copy was damaged', async () => {
@@ -176,6 +191,16 @@ describe('update', () => {
     expect([files.size, openFiles.size]).toEqual([1, 1]);
   });
 
+  it.each([
+    ['a rebuild of the same date', '2027-01-01-00000000', '2027-01-01-00000000'],
+    ['a version with no date', '09b7d3c4', '09b7d3c4'],
+    ['no older version', '2026-12-01-ffffffff', '2027-01-01-5ac1e2f0'],
+  ])('installs %s', async (_name, dataVersion, expectedVersion) => {
+    const regions = await launchWithDownload();
+    await installOffer(regions, { dataVersion });
+    expect(getVersions(regions)).toEqual([expectedVersion]);
+  });
+
   const fillDisk = async () => void (services.regionStorage.capacityBytes = 0);
 
   it.each([
@@ -211,7 +236,7 @@ describe('update', () => {
       expect(installations[REGION]).toEqual({ status: 'failed', failure });
       expect(packages[0].findLines(VIEWPORT)).toHaveLength(1);
       expect(services.regionStorage.files.size).toBe(1);
-      expect(getVersions(await launchFeature())).toEqual(['2027-01-01']);
+      expect(getVersions(await launchFeature())).toEqual(['2027-01-01-5ac1e2f0']);
     },
   );
 });

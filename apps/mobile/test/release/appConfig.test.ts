@@ -97,6 +97,8 @@ itOnAndroid('removes the permissions that libraries and the template merge in', 
   expect(listAndroidPermissions('remove')).toEqual([
     'READ_EXTERNAL_STORAGE',
     'SYSTEM_ALERT_WINDOW',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RegionEntry } from '../../features/regions';
+import { getDataDate, type RegionEntry } from '../../features/regions';
 
 interface RegionTexts {
   name: string;
@@ -49,7 +49,7 @@ export function useRegionTexts({
     if (installed?.isDamaged) return t('status.damaged');
     if (installed) {
       return t('status.installed', {
-        version: installed.dataVersion,
+        version: getDataDate(installed.dataVersion) ?? installed.dataVersion,
         size: formatSize(installed.sizeBytes),
       });
     }

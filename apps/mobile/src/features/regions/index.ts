@@ -1,3 +1,4 @@
 export * from './createRegionsFeature';
+export { getDataDate } from './dataVersion';
 export { RESERVED_BYTES } from './packageInstaller';
 export { selectRegionEntries, type RegionEntry } from './regionEntry';

@@ -7,6 +7,7 @@ import type { RegionFile } from '../../services/RegionStorage';
 import type { Services } from '../../services/Services';
 import { createStoredValue } from '../storedValue';
 import { observeCorruption } from './observeCorruption';
+import type { PackageSource } from './regionEntry';
 import { installedRegionSchema, type InstalledRegion, type RegionsState } from './regionsState';
 
 const manifestSchema = z.object({
@@ -29,7 +30,7 @@ export interface PackageCatalog {
   /** A name that differs from that of the region's installed file. */
   getUnusedFileName(region: string): string;
   /** Makes a complete file the region's package. If this rejects, the previous one stays. */
-  addPackage(version: { region: string; dataVersion: string }, fileName: string): Promise<void>;
+  addPackage(source: PackageSource, fileName: string): Promise<void>;
   removePackage(region: string): Promise<void>;
 }
 
@@ -138,11 +139,18 @@ export function createPackageCatalog(
       return findInstalled(region)?.fileName === firstName ? `${region}.b.db` : firstName;
     },
 
-    addPackage: ({ region, dataVersion }, fileName) =>
+    addPackage: ({ region, dataVersion, kind: sourceKind }, fileName) =>
       mutex.runExclusive(async () => {
         const opened = openPackage(region, fileName);
         const sizeBytes = opened.file.byteLength;
-        const installed = { region, dataVersion, sizeBytes, fileName, isDamaged: false };
+        const installed = {
+          region,
+          dataVersion,
+          sizeBytes,
+          fileName,
+          sourceKind,
+          isDamaged: false,
+        };
         try {
           await commitPackage(region, { installed, opened });
         } catch (error) {

@@ -2,6 +2,7 @@ import type { DownloadableRegion } from '@downwind/core';
 import { PACKAGE_FORMAT_VERSION } from '@downwind/routing';
 
 import type { BundledPackage } from '../../services/RegionStorage';
+import { isOlderVersion } from './dataVersion';
 import type { Installation, InstalledRegion, RegionsState } from './regionsState';
 
 /** Listed even in a build without its package, since the app promises it offline. */
@@ -23,12 +24,14 @@ export interface RegionEntry {
   isDeletable: boolean;
 }
 
-/** Data versions are ISO 8601 dates, so they sort as text. */
-function isImprovement(
-  candidate: { dataVersion: string },
-  installed: InstalledRegion | undefined,
-): boolean {
-  return !installed || installed.isDamaged || candidate.dataVersion > installed.dataVersion;
+function isImprovement(source: PackageSource, installed: InstalledRegion | undefined): boolean {
+  if (!installed || installed.isDamaged) return true;
+  if (source.dataVersion === installed.dataVersion) return false;
+  // The bundle is installed without asking, so it replaces a download only if it is known to be newer.
+  if (source.kind === 'bundle' && installed.sourceKind === 'download') {
+    return isOlderVersion(installed.dataVersion, source.dataVersion);
+  }
+  return !isOlderVersion(source.dataVersion, installed.dataVersion);
 }
 
 export function selectRegionEntry(state: RegionsState, region: string): RegionEntry {

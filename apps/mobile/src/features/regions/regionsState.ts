@@ -9,6 +9,7 @@ export const installedRegionSchema = z.object({
   dataVersion: z.string(),
   sizeBytes: z.number(),
   fileName: z.string(),
+  sourceKind: z.enum(['bundle', 'download']),
   isDamaged: z.boolean(),
 });
 
