@@ -12,8 +12,10 @@ export function openFileByteSource(path: string): FileByteSource {
     name: path,
     byteLength: fstatSync(descriptor).size,
     readBytes(offset, length) {
-      const bytes = new Uint8Array(length);
-      return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
+      // Small buffers come from Node's pool. The view has only the bytes that were read.
+      const bytes = Buffer.allocUnsafe(length);
+      const readCount = readSync(descriptor, bytes, 0, length, offset);
+      return new Uint8Array(bytes.buffer, bytes.byteOffset, readCount);
     },
     close: () => closeSync(descriptor),
   };

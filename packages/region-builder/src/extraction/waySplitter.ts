@@ -1,26 +1,26 @@
 import type { RoadClass } from '@downwind/routing/format';
 
-import { BuildError } from '../buildError.js';
 import type { OsmTags, OsmWay } from '../osm/osmTypes.js';
-import type { Direction } from '../roadModel/access.js';
-import { getLineTypeIndex, getRoadClass, getWayName, getWayType } from '../roadModel/wayTypes.js';
+import { getLineTypeIndex, getRoadClass, getWayName } from '../roadModel/wayTypes.js';
 import type { Extract } from './extract.js';
 import { getBearingSteps, getOffsetsM } from './measurePolyline.js';
 import type { NodeTable } from './nodeTable.js';
 import type { Polyline } from './polylineStore.js';
+import { WayTypeTable } from './wayTypeTable.js';
 
 /** Short lines have tight bounding boxes, which keeps the spatial queries small. */
 const MAX_LINE_SEGMENT_COUNT = 32;
-const MAX_WAY_TYPE_COUNT = 2 ** 16;
 
 /** Turns ways into the edges and lines of an extract. */
 export class WaySplitter {
-  private readonly wayTypeIndices = new Map<string, number>();
+  private readonly wayTypes: WayTypeTable;
 
   constructor(
     private readonly extract: Extract,
     private readonly nodes: NodeTable,
-  ) {}
+  ) {
+    this.wayTypes = new WayTypeTable(extract.wayTypes);
+  }
 
   addWay({ nodeIds, tags }: OsmWay): void {
     const roadClass = getRoadClass(tags);
@@ -64,8 +64,11 @@ export class WaySplitter {
     const { edges, polylines } = this.extract;
     const offsetsM = getOffsetsM(polyline);
     const lastPoint = nodeIndices.length - 1;
-    const forwardType = this.getWayTypeIndex(tags, roadClass, 'forward', offsetsM[lastPoint]);
-    const backwardType = this.getWayTypeIndex(tags, roadClass, 'backward', offsetsM[lastPoint]);
+    const [forwardType, backwardType] = this.wayTypes.getIndices(
+      tags,
+      roadClass,
+      offsetsM[lastPoint],
+    );
     const addDirection = (wayType: number, from: number, to: number): void => {
       edges.tailNodes.push(this.nodes.getOrCreateJunction(nodeIndices[from]));
       edges.wayTypes.push(wayType);
@@ -79,24 +82,5 @@ export class WaySplitter {
       addDirection(backwardType, end, start);
       start = end;
     }
-  }
-
-  private getWayTypeIndex(
-    tags: OsmTags,
-    roadClass: RoadClass,
-    direction: Direction,
-    lengthM: number,
-  ): number {
-    const wayType = getWayType(tags, roadClass, direction, lengthM);
-    const key = JSON.stringify(wayType);
-    let index = this.wayTypeIndices.get(key);
-    if (index === undefined) {
-      index = this.extract.wayTypes.push(wayType) - 1;
-      this.wayTypeIndices.set(key, index);
-    }
-    if (index >= MAX_WAY_TYPE_COUNT) {
-      throw new BuildError(`The extract has more than ${MAX_WAY_TYPE_COUNT} way types`);
-    }
-    return index;
   }
 }

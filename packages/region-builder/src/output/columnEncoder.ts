@@ -8,6 +8,8 @@ import { PbfWriter } from 'pbf';
 
 export type PageColumns<Schema> = Columns<Schema, number[]>;
 
+const INITIAL_PAGE_BYTES = 4096;
+
 export function createColumns<Schema extends PageSchema>(schema: Schema): PageColumns<Schema> {
   const columns: Record<string, number[]> = {};
   for (const name in schema) columns[name] = [];
@@ -20,6 +22,7 @@ export function encodeColumns<Schema extends PageSchema>(
   columns: PageColumns<Schema>,
 ): Uint8Array {
   const writer = new PbfWriter(new Uint8Array(INITIAL_PAGE_BYTES));
+  writer.writeVarint(Object.keys(schema).reduce((count, name) => count + columns[name].length, 0));
   for (const name in schema) writeColumn(writer, columns[name], schema[name]);
   while (writer.pos % PAGE_ALIGNMENT_BYTES !== 0) writer.writeVarint(0);
   return writer.finish();
@@ -29,23 +32,26 @@ export function appendCodeUnits(column: number[], text: string): void {
   for (let index = 0; index < text.length; index++) column.push(text.charCodeAt(index));
 }
 
-const INITIAL_PAGE_BYTES = 4096;
-
 function writeColumn(writer: PbfWriter, values: number[], encoding: ColumnEncoding): void {
   writer.writeVarint(values.length);
-  if (encoding === 'sparse') {
-    const indices: number[] = [];
-    values.forEach((value, index) => value !== 0 && indices.push(index));
-    const entries = indices.map((index) => values[index]);
-    writeColumn(writer, indices, 'delta');
-    writeColumn(writer, entries, 'delta');
-    return;
-  }
+  if (encoding === 'sparse') writeSparseValues(writer, values);
+  else if (encoding === 'delta') writeDeltas(writer, values);
+  else for (const value of values) writer.writeVarint(value);
+}
+
+function writeSparseValues(writer: PbfWriter, values: number[]): void {
+  const indices = values.map((_, index) => index).filter((index) => values[index] !== 0);
+  const entries = indices.map((index) => values[index]);
+  writer.writeVarint(indices.length);
+  writeDeltas(writer, indices);
+  writeDeltas(writer, entries);
+}
+
+/** The reader sums in 32 bits, so a difference may wrap around. */
+function writeDeltas(writer: PbfWriter, values: number[]): void {
   let previous = 0;
   for (const value of values) {
-    // The reader sums in 32 bits, so a difference may wrap around.
-    if (encoding === 'delta') writer.writeSVarint((value - previous) | 0);
-    else writer.writeVarint(value);
+    writer.writeSVarint((value - previous) | 0);
     previous = value;
   }
 }

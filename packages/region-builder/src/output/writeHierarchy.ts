@@ -31,9 +31,16 @@ export function writeHierarchy(
   const vertices = createIndices(graph.nodeCount);
   coreNodes.forEach((node, index) => (vertices[node] = nodePageCount * ITEMS_PER_PAGE + index));
 
+  /** Arcs to vertices near the previous one come first, which keeps the stored deltas small. */
   function appendUpwardArcs(page: Page, node: number): void {
     const { arcs } = graph;
-    for (let arc = graph.getStart(node); arc < graph.getEnd(node); arc += ARC_SIZE) {
+    const previousVertex = page.upperVertices.at(-1) ?? 0;
+    const getDelta = (arc: number): number =>
+      Math.abs(vertices[arcs[arc + NEIGHBOR]] - previousVertex);
+    const upwardArcs: number[] = [];
+    for (let arc = graph.getStart(node); arc < graph.getEnd(node); arc += ARC_SIZE)
+      upwardArcs.push(arc);
+    for (const arc of upwardArcs.sort((first, second) => getDelta(first) - getDelta(second))) {
       appendArc(page, vertices[arcs[arc + NEIGHBOR]], arcs[arc + OUT_COST], arcs[arc + IN_COST]);
     }
   }

@@ -7,7 +7,7 @@ export type Direction = 'forward' | 'backward';
 /** Most specific first. */
 export const ACCESS_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'];
 
-const ACCESS_KEYS_BY_DIRECTION: Record<Direction, string[]> = {
+export const ACCESS_KEYS_BY_DIRECTION: Record<Direction, string[]> = {
   forward: ACCESS_KEYS.flatMap((key) => [`${key}:forward`, key]),
   backward: ACCESS_KEYS.flatMap((key) => [`${key}:backward`, key]),
 };

@@ -7,13 +7,29 @@ import {
 } from '@downwind/routing/format';
 
 import type { OsmTags } from '../osm/osmTypes.js';
-import { type Direction, getAccess, isSet, isTooLow, splitList } from './access.js';
+import {
+  ACCESS_KEYS_BY_DIRECTION,
+  type Direction,
+  getAccess,
+  isSet,
+  isTooLow,
+  splitList,
+} from './access.js';
 import { getCostsPerM } from './costModel.js';
 import { getFerrySpeedKmh, getRoadSpeedKmh } from './speeds.js';
 import { getMinProfile, getSurface } from './surfaces.js';
 
 /** A way without any of these keys is neither a road nor a line. */
 export const WAY_KEYS = ['highway', 'route', 'waterway', 'railway'];
+
+/** The only keys that `getWayType` receives. Ways that agree in them share their way types. */
+export const WAY_TYPE_KEYS = new Set([
+  ...Object.values(ACCESS_KEYS_BY_DIRECTION).flat(),
+  ...['highway', 'service', 'junction', 'bridge', 'tunnel', 'ford', 'duration'],
+  ...['surface', 'tracktype', 'smoothness', '4wd_only', 'maxheight'],
+  ...['oneway', 'oneway:motorcar', 'oneway:motor_vehicle'],
+  ...['maxspeed', 'maxspeed:forward', 'maxspeed:backward'],
+]);
 
 const ROAD_CLASSES = new Map<string | undefined, RoadClass>([
   ...(['motorway', 'trunk', 'primary', 'secondary', 'tertiary'] as const).flatMap(

@@ -1,10 +1,11 @@
 import { MAX_PAGE_BYTES } from './layout.js';
 
 /**
- * A page is a sequence of columns of 32-bit integers. Each starts with its length as a varint.
+ * A page is the total number of its values as a varint, then columns of 32-bit integers. Each
+ * column starts with its length as a varint.
  * - `unsigned`: a varint per value.
  * - `delta`: a zigzag varint per difference from the previous value.
- * - `sparse`: two `delta` columns, the indices and the values of the entries that are not 0.
+ * - `sparse`: the number of entries that are not 0, then their indices and values like `delta`.
  */
 export type ColumnEncoding = 'unsigned' | 'delta' | 'sparse';
 export type PageSchema = Record<string, ColumnEncoding>;
@@ -22,8 +23,16 @@ export function decodeColumns<Schema extends PageSchema>(
   bytes: Uint8Array,
 ): Columns<Schema> {
   const cursor = { bytes, position: 0 };
+  // The columns share one buffer, because allocating a buffer takes longer than filling it.
+  const values = new Int32Array(readLength(cursor, MAX_PAGE_BYTES));
   const columns: Record<string, Int32Array> = {};
-  for (const name in schema) columns[name] = readColumn(cursor, schema[name]);
+  let start = 0;
+  for (const name in schema) {
+    const column = values.subarray(start, (start += readLength(cursor, values.length - start)));
+    if (schema[name] === 'sparse') readSparseColumn(cursor, column);
+    else readVarints(cursor, column, schema[name] === 'delta');
+    columns[name] = column;
+  }
   return columns as Columns<Schema>;
 }
 
@@ -37,17 +46,13 @@ export function decodeText(codeUnits: Int32Array, start: number, end: number): s
   return text;
 }
 
-function readColumn(cursor: Cursor, encoding: ColumnEncoding): Int32Array {
-  const maxLength = encoding === 'sparse' ? MAX_PAGE_BYTES : cursor.bytes.length;
-  const values = new Int32Array(readLength(cursor, maxLength));
-  if (encoding === 'sparse') {
-    const indices = readColumn(cursor, 'delta');
-    const entries = readColumn(cursor, 'delta');
-    for (let entry = 0; entry < indices.length; entry++) values[indices[entry]] = entries[entry];
-  } else {
-    readVarints(cursor, values, encoding === 'delta');
-  }
-  return values;
+function readSparseColumn(cursor: Cursor, column: Int32Array): void {
+  const entryCount = readLength(cursor, column.length);
+  const indices = new Int32Array(entryCount);
+  const entries = new Int32Array(entryCount);
+  readVarints(cursor, indices, true);
+  readVarints(cursor, entries, true);
+  for (let entry = 0; entry < entryCount; entry++) column[indices[entry]] = entries[entry];
 }
 
 const lengthBuffer = new Int32Array(1);

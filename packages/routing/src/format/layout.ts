@@ -42,7 +42,8 @@ export function getBoxLevelSizes(leafPageCount: number): number[] {
  * seed, so that a valid page is rejected at another index. `bytes.length` is a multiple of 4.
  */
 export function getPageChecksum(bytes: Uint8Array, pageIndex: number): number {
-  const words = new Int32Array(new Uint8Array(bytes).buffer);
+  const aligned = bytes.byteOffset % PAGE_ALIGNMENT_BYTES === 0 ? bytes : new Uint8Array(bytes);
+  const words = new Int32Array(aligned.buffer, aligned.byteOffset, aligned.length >> 2);
   let state = ~pageIndex;
   for (let index = 0, count = words.length; index < count; index++) {
     state = Math.imul(state ^ words[index], 0x9e3779b1);

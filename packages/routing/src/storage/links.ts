@@ -1,6 +1,6 @@
 import type { EndType, WayType } from '../format/header.js';
 import { DEGREES_PER_BEARING_STEP, PAGE_MASK, PAGE_SHIFT } from '../format/layout.js';
-import { RegionPackageError } from '../regionPackage.js';
+import { createCorruptionError } from './packageFile.js';
 import type { LinkPage, RegionData } from './regionData.js';
 
 /** One direction of an edge, decoded for the code outside the search loop. */
@@ -74,10 +74,6 @@ export function getEdgeLinks(data: RegionData, edge: number): [Link, Link] {
 function findLink(data: RegionData, node: number, directedEdge: number): Link {
   const page = data.links.getPage(node >> PAGE_SHIFT);
   const index = page.directedEdges.indexOf(directedEdge, page.linkStarts[node & PAGE_MASK]);
-  if (index < 0) {
-    throw new RegionPackageError(
-      `${data.cache.source.name}: Corrupt region package: an edge has no link`,
-    );
-  }
+  if (index < 0) throw createCorruptionError(data.cache.source, 'an edge has no link');
   return getLink(data, page, index);
 }

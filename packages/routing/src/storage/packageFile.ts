@@ -18,37 +18,66 @@ import { type ByteSource, RegionPackageError } from '../regionPackage.js';
 export function readHeader(source: ByteSource): PackageHeader {
   assertValidPreamble(source);
   const location = { offset: PREAMBLE.headerReference, pageCount: 1 };
-  const { codeUnits } = readPage(source, location, 0, HEADER_PAGE);
+  const { codeUnits } = new PageReader(source, location, HEADER_PAGE).readPage(0);
   const header = JSON.parse(decodeText(codeUnits, 0, codeUnits.length)) as PackageHeader;
   const wayTypes = header.wayTypes.map((wayType) => ({ ...DEFAULT_WAY_FLAGS, ...wayType }));
   return { ...header, wayTypes };
 }
 
-/** Reads, verifies and decodes one page. */
-export function readPage<Schema extends PageSchema>(
-  source: ByteSource,
-  section: SectionLocation,
-  pageIndex: number,
-  schema: Schema,
-): Columns<Schema> {
-  if (!(pageIndex >= 0 && pageIndex < section.pageCount)) {
-    throw createCorruptionError(source, `page index ${pageIndex} is out of range`);
+/** Pages that are read in succession are mostly near each other, and so share one read. */
+const REFERENCES_PER_BLOCK = 256;
+
+/** Reads, verifies and decodes the pages of one section. */
+export class PageReader<Schema extends PageSchema> {
+  private block?: { firstPageIndex: number; references: DataView };
+
+  constructor(
+    private readonly source: ByteSource,
+    private readonly location: SectionLocation,
+    private readonly schema: Schema,
+  ) {}
+
+  readPage(pageIndex: number): Columns<Schema> {
+    const { source } = this;
+    const references = this.getReferenceBlock(pageIndex);
+    const start = (pageIndex % REFERENCES_PER_BLOCK) * PAGE_REFERENCE_BYTES;
+    const offset = references.getFloat64(start + PAGE_REFERENCE.offset, true);
+    const length = references.getUint32(start + PAGE_REFERENCE.length, true);
+    const checksum = references.getInt32(start + PAGE_REFERENCE.checksum, true);
+    if (
+      !Number.isInteger(offset) ||
+      length > MAX_PAGE_BYTES ||
+      length % PAGE_ALIGNMENT_BYTES !== 0
+    ) {
+      throw createCorruptionError(
+        source,
+        `invalid page reference: offset ${offset}, length ${length}`,
+      );
+    }
+    const bytes = readRange(source, offset, length);
+    if (getPageChecksum(bytes, pageIndex) !== checksum) {
+      throw createCorruptionError(source, `checksum mismatch in the page at byte ${offset}`);
+    }
+    try {
+      return decodeColumns(this.schema, bytes);
+    } catch (error) {
+      throw createCorruptionError(source, `invalid page at byte ${offset}: ${String(error)}`);
+    }
   }
-  const referenceOffset = section.offset + pageIndex * PAGE_REFERENCE_BYTES;
-  const reference = toDataView(readRange(source, referenceOffset, PAGE_REFERENCE_BYTES));
-  const offset = reference.getFloat64(PAGE_REFERENCE.offset, true);
-  const length = reference.getUint32(PAGE_REFERENCE.length, true);
-  if (!Number.isInteger(offset) || length > MAX_PAGE_BYTES || length % PAGE_ALIGNMENT_BYTES !== 0) {
-    throw createCorruptionError(source, `invalid page reference at byte ${referenceOffset}`);
-  }
-  const bytes = readRange(source, offset, length);
-  if (getPageChecksum(bytes, pageIndex) !== reference.getInt32(PAGE_REFERENCE.checksum, true)) {
-    throw createCorruptionError(source, `checksum mismatch in the page at byte ${offset}`);
-  }
-  try {
-    return decodeColumns(schema, bytes);
-  } catch (error) {
-    throw createCorruptionError(source, `invalid page at byte ${offset}: ${String(error)}`);
+
+  private getReferenceBlock(pageIndex: number): DataView {
+    const { source, location } = this;
+    if (!(pageIndex >= 0 && pageIndex < location.pageCount)) {
+      throw createCorruptionError(source, `page index ${pageIndex} is out of range`);
+    }
+    const firstPageIndex = pageIndex - (pageIndex % REFERENCES_PER_BLOCK);
+    if (this.block?.firstPageIndex !== firstPageIndex) {
+      const count = Math.min(REFERENCES_PER_BLOCK, location.pageCount - firstPageIndex);
+      const offset = location.offset + firstPageIndex * PAGE_REFERENCE_BYTES;
+      const references = toDataView(readRange(source, offset, count * PAGE_REFERENCE_BYTES));
+      this.block = { firstPageIndex, references };
+    }
+    return this.block.references;
   }
 }
 
@@ -89,6 +118,6 @@ function toDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
-function createCorruptionError(source: ByteSource, cause: string): RegionPackageError {
+export function createCorruptionError(source: ByteSource, cause: string): RegionPackageError {
   return new RegionPackageError(`${source.name}: Corrupt region package: ${cause}`);
 }

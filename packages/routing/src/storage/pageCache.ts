@@ -1,7 +1,7 @@
 import type { Columns, PageSchema } from '../format/columns.js';
 import type { SectionLocation } from '../format/header.js';
 import type { ByteSource } from '../regionPackage.js';
-import { readPage } from './packageFile.js';
+import { PageReader } from './packageFile.js';
 
 interface CacheEntry {
   section: Pick<Section<PageSchema, object>, 'epochs' | 'evictPage'>;
@@ -72,12 +72,14 @@ export class Section<Schema extends PageSchema, Page extends object> {
   /** The epoch of each page's last use; 0 for a page that is not cached. */
   readonly epochs: Float64Array;
   private readonly pages: (Page | undefined)[];
+  private readonly reader: PageReader<Schema>;
 
   constructor(
     private readonly cache: PageCache,
-    private readonly location: SectionLocation,
+    location: SectionLocation,
     private readonly pageType: PageType<Schema, Page>,
   ) {
+    this.reader = new PageReader(cache.source, location, pageType.schema);
     this.epochs = new Float64Array(location.pageCount);
     this.pages = new Array<Page | undefined>(location.pageCount).fill(undefined);
   }
@@ -100,8 +102,7 @@ export class Section<Schema extends PageSchema, Page extends object> {
   }
 
   private loadPage(pageIndex: number): Page {
-    const columns = readPage(this.cache.source, this.location, pageIndex, this.pageType.schema);
-    const page = this.pageType.createPage(columns);
+    const page = this.pageType.createPage(this.reader.readPage(pageIndex));
     this.pages[pageIndex] = page;
     this.cache.addEntry({ section: this, pageIndex, sizeBytes: getPageSizeBytes(page) });
     return page;
