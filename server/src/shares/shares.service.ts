@@ -16,6 +16,8 @@ const HOUR_MS = 3_600_000;
 const SHARE_LIFETIME_MS = 4 * HOUR_MS;
 const MAX_FIX_AGE_MS = 4 * HOUR_MS;
 const ID_RESERVATION_MS = 7 * 24 * HOUR_MS;
+/** Hashing thousands of IDs at once would hold up fixes for milliseconds. */
+const SWEEP_CHUNK_SIZE = 250;
 
 @Injectable()
 export class SharesService {
@@ -95,12 +97,15 @@ export class SharesService {
    */
   async sweepShares(watchedIds: string[]): Promise<void> {
     await this.repository.deleteExpired(this.clock.now());
-    const endedIndices = await this.repository.findAbsentIndices(watchedIds.map(hashSecret));
-    for (const index of endedIndices) this.endedShareIds.next(watchedIds[index]);
+    for (let startIndex = 0; startIndex < watchedIds.length; startIndex += SWEEP_CHUNK_SIZE) {
+      const ids = watchedIds.slice(startIndex, startIndex + SWEEP_CHUNK_SIZE);
+      const endedIndices = await this.repository.findAbsentIndices(ids.map(hashSecret));
+      for (const index of endedIndices) this.endedShareIds.next(ids[index]);
+    }
   }
 }
 
-export function createNotFoundError(): ApiError {
+function createNotFoundError(): ApiError {
   return new ApiError('share_not_found', 'The share has ended or never existed');
 }
 
