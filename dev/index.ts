@@ -1,6 +1,6 @@
 import { PHONE_PATH } from './simulation/previewPaths';
 
-// The simulator page embeds the phone page in an iframe. Each loads only its own code.
+// The simulator page embeds the phone page in an iframe. Each runs only its own code.
 if (location.pathname === PHONE_PATH) {
   void import('./phone/startPhone').then(({ startPhone }) => startPhone());
 } else {

@@ -1,4 +1,4 @@
-import { Balloon } from 'lucide-react';
+import Balloon from 'lucide-react-native/icons/balloon';
 import type { ReactElement } from 'react';
 
 import { findNearestArea } from '../simulation/areas';

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@downwind/core';
-import { Smartphone } from 'lucide-react';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
 import { Action, Card, Choice } from './controls';

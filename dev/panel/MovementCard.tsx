@@ -1,4 +1,4 @@
-import { Car } from 'lucide-react';
+import Car from 'lucide-react-native/icons/car';
 import type { ReactElement } from 'react';
 
 import type { Motion } from '../phone/phoneStore';

@@ -1,14 +1,12 @@
 import { parseSharedText } from '@downwind/core';
-import {
-  ExternalLink,
-  FileDown,
-  ListEnd,
-  MessageSquare,
-  Share,
-  TriangleAlert,
-  Volume2,
-  type LucideIcon,
-} from 'lucide-react';
+import type { LucideIcon } from 'lucide-react-native';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileDown from 'lucide-react-native/icons/file-down';
+import ListEnd from 'lucide-react-native/icons/list-end';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Share from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 
 import type { PhoneEvent } from '../phone/phoneStore';

@@ -1,4 +1,7 @@
-import { BatteryFull, Navigation, Plane, Signal } from 'lucide-react';
+import BatteryFull from 'lucide-react-native/icons/battery-full';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Plane from 'lucide-react-native/icons/plane';
+import Signal from 'lucide-react-native/icons/signal';
 import type { ReactElement } from 'react';
 
 import { usePhoneState } from './PhoneContext';

@@ -1,4 +1,6 @@
-import { Clock, LocateFixed, Wifi } from 'lucide-react';
+import Clock from 'lucide-react-native/icons/clock';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 
 import { Action, Card } from './controls';

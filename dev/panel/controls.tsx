@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react';
+import type { LucideIcon } from 'lucide-react-native';
 import { useId, type ReactElement, type ReactNode } from 'react';
 
 interface CardProps {

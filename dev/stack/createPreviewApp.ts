@@ -28,6 +28,7 @@ export function createPreviewApp(
   regions: PreviewRegions,
   servePages: RequestHandler,
 ): Express {
+  const attribution = regions.hasRealMapData ? undefined : 'Generated sample area';
   return express()
     .post(WORLD_PATH, express.json(), async (request, response) => {
       response.json(await world.execute(request.body));
@@ -39,7 +40,7 @@ export function createPreviewApp(
     .get(BUNDLED_PACKAGE_PATH, (_request, response) => {
       response.sendFile(regions.bundledPackagePath, { dotfiles: 'allow' });
     })
-    .get(`${BASE_MAP_PATH}/*path`, createBaseMapHandler(regions.osmPbfPaths))
+    .get(`${BASE_MAP_PATH}/*path`, createBaseMapHandler(regions.osmPbfPaths, attribution))
     .use(MAPLIBRE_PATH, express.static(MAPLIBRE_DIRECTORY))
     .use(servePages)
     .use(sendError);

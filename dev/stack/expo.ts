@@ -10,9 +10,10 @@ const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
-  // One bundle, so that one request builds all of it.
-  EXPO_NO_METRO_LAZY: '1',
 };
+
+/** One request then builds and loads all of the preview's code. */
+const SINGLE_BUNDLE_ENVIRONMENT = { EXPO_NO_METRO_LAZY: '1', EXPO_NO_BUNDLE_SPLITTING: '1' };
 
 /** Hides Expo's progress output, which would bury the URLs, and shows its errors. */
 export function runExpo(
@@ -28,7 +29,11 @@ export function runExpo(
   });
 }
 
+export function servePreview(port: number): ResultPromise {
+  return runExpo(DEV_DIRECTORY, ['start', '--port', `${port}`], SINGLE_BUNDLE_ENVIRONMENT);
+}
+
 export async function exportPreview(): Promise<void> {
   const options = ['--platform', 'web', '--no-minify', '--output-dir', EXPORTED_PREVIEW_DIRECTORY];
-  await runExpo(DEV_DIRECTORY, ['export', ...options]);
+  await runExpo(DEV_DIRECTORY, ['export', ...options], SINGLE_BUNDLE_ENVIRONMENT);
 }

@@ -1,13 +1,5 @@
 import { createHash } from 'node:crypto';
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import * as fs from 'node:fs';
 import { join } from 'node:path';
 
 import { buildRegion, encodeOsmPbf } from '@downwind/region-builder';
@@ -19,17 +11,14 @@ import { SAMPLE_AREAS } from '../sampleArea/sampleAreas';
 import { createAreas, type Areas } from '../simulation/areas';
 import { CACHE_DIRECTORY, REPOSITORY_DIRECTORY } from './paths';
 
-/** The code that determines the generated files. */
-const INPUT_DIRECTORIES = [
-  'dev/sampleArea',
-  'packages/region-builder/dist',
-  'packages/routing/dist',
-];
+const GENERATOR_DIRECTORIES = ['dev/sampleArea'];
+const BUILDER_DIRECTORIES = ['packages/region-builder/dist', 'packages/routing/dist'];
 
 export interface PreviewRegions {
   areas: Areas;
   /** Sources of the base map. */
   osmPbfPaths: string[];
+  hasRealMapData: boolean;
   bundledPackagePath: string;
   /** Makes the server route on both packages and offer the French one for download. */
   serverEnvironment: Record<string, string>;
@@ -37,44 +26,58 @@ export interface PreviewRegions {
 
 /** Builds the packages that are not cached. `osmFilePath` replaces the sample area in Hesse. */
 export function prepareRegions(osmFilePath?: string): PreviewRegions {
-  const directory = join(CACHE_DIRECTORY, 'regions', getCacheKey(osmFilePath));
-  mkdirSync(directory, { recursive: true });
-
-  const osmPbfPaths = (['hesse', 'france'] as const).map((region) => {
-    const inputPath = (region === 'hesse' && osmFilePath) || writeSampleArea(region, directory);
-    if (!existsSync(join(directory, `${region}.db`))) {
-      buildRegion({ inputPath, region, outputDirectory: directory });
-    }
-    return inputPath;
-  });
+  const inputPaths = {
+    hesse: osmFilePath ?? prepareSampleArea('hesse'),
+    france: prepareSampleArea('france'),
+  };
+  const osmPbfPaths = Object.values(inputPaths);
+  const directory = createCacheDirectory('regions', [
+    ...BUILDER_DIRECTORIES.flatMap(listSourceFiles),
+    ...osmPbfPaths,
+  ]);
+  for (const [region, inputPath] of Object.entries(inputPaths)) {
+    if (fs.existsSync(join(directory, `${region}.db`))) continue;
+    buildRegion({ inputPath, region, outputDirectory: directory });
+  }
 
   const bundledPackagePath = join(directory, 'hesse.db');
   const source = openFileByteSource(bundledPackagePath);
   const areas = createAreas(openRegionPackage(source).info.bbox);
   source.close();
-  const serverEnvironment = { REGION_DIRECTORY: directory, DOWNLOADABLE_REGIONS: 'france' };
-  return { areas, osmPbfPaths, bundledPackagePath, serverEnvironment };
+  return {
+    areas,
+    osmPbfPaths,
+    hasRealMapData: osmFilePath !== undefined,
+    bundledPackagePath,
+    serverEnvironment: { REGION_DIRECTORY: directory, DOWNLOADABLE_REGIONS: 'france' },
+  };
 }
 
-function writeSampleArea(region: keyof typeof SAMPLE_AREAS, directory: string): string {
-  const path = join(directory, `${region}.osm.pbf`);
-  if (!existsSync(path)) {
+function prepareSampleArea(name: keyof typeof SAMPLE_AREAS): string {
+  const directory = createCacheDirectory('areas', GENERATOR_DIRECTORIES.flatMap(listSourceFiles));
+  const path = join(directory, `${name}.osm.pbf`);
+  if (!fs.existsSync(path)) {
     const temporaryPath = `${path}.${process.pid}`;
-    writeFileSync(temporaryPath, encodeOsmPbf(generateSampleArea(SAMPLE_AREAS[region])));
-    renameSync(temporaryPath, path);
+    fs.writeFileSync(temporaryPath, encodeOsmPbf(generateSampleArea(SAMPLE_AREAS[name])));
+    fs.renameSync(temporaryPath, path);
   }
   return path;
 }
 
-function getCacheKey(osmFilePath: string | undefined): string {
+function listSourceFiles(relativeDirectory: string): string[] {
+  const directory = join(REPOSITORY_DIRECTORY, relativeDirectory);
+  return fs
+    .readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter((name) => /\.[jt]s$/.test(name))
+    .sort()
+    .map((name) => join(directory, name));
+}
+
+/** The directory's name is the hash of `inputPaths`' content, so changed input misses the cache. */
+function createCacheDirectory(category: string, inputPaths: string[]): string {
   const hash = createHash('sha256');
-  for (const inputDirectory of INPUT_DIRECTORIES) {
-    const directory = join(REPOSITORY_DIRECTORY, inputDirectory);
-    const names = readdirSync(directory, { recursive: true, encoding: 'utf8' }).sort();
-    for (const name of names.filter((name) => /\.[jt]s$/.test(name))) {
-      hash.update(readFileSync(join(directory, name)));
-    }
-  }
-  if (osmFilePath) hash.update(`${osmFilePath} ${statSync(osmFilePath).mtimeMs}`);
-  return hash.digest('hex').slice(0, 16);
+  for (const path of inputPaths) hash.update(fs.readFileSync(path));
+  const directory = join(CACHE_DIRECTORY, category, hash.digest('hex').slice(0, 16));
+  fs.mkdirSync(directory, { recursive: true });
+  return directory;
 }

@@ -13,8 +13,8 @@ import { startDemoFlight } from '../world/startDemoFlight';
 import { World } from '../world/World';
 import { checkPrerequisites } from './checkPrerequisites';
 import { createPreviewApp } from './createPreviewApp';
-import { runExpo } from './expo';
-import { APP_DIRECTORY, DEV_DIRECTORY, PORTS, REPOSITORY_DIRECTORY } from './paths';
+import { runExpo, servePreview } from './expo';
+import { APP_DIRECTORY, PORTS, REPOSITORY_DIRECTORY } from './paths';
 import { prepareRegions } from './prepareRegions';
 import { advanceRelayClock } from './relayClock';
 
@@ -64,10 +64,7 @@ async function runDev(): Promise<void> {
 
   const metroPort = await getPort();
   const metroUrl = `http://localhost:${metroPort}`;
-  exitWhenEnded(
-    'Metro for the preview',
-    runExpo(DEV_DIRECTORY, ['start', '--port', `${metroPort}`]),
-  );
+  exitWhenEnded('Metro for the preview', servePreview(metroPort));
   const [, regions] = await Promise.all([
     runNpm(['run', 'build', '--workspace', 'apps/viewer', '--', '--logLevel', 'error']),
     prepareRegions(osmFilePath),
