@@ -1,6 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Satellite from 'lucide-react-native/icons/satellite';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +20,7 @@ import { selectActiveShare, selectOffersTextMessage, type ActiveShare } from '..
 import { useFeatures, useKeepScreenAwake } from '../hooks';
 import { useAppNavigation } from '../navigation/routes';
 import { spacing } from '../theme';
-import { Button, IconButton, MapHeader, MapPage, Notice, StatusCapsule, Text } from '../ui';
+import { Button, IconButton, MapHeader, MapPage, StatusCapsule, Text } from '../ui';
 
 export function PilotViewScreen(): ReactElement {
   const share = useSharingState(selectActiveShare);
@@ -33,7 +32,6 @@ function PilotView({ share }: { share: ActiveShare }): ReactElement {
   const { sharing } = useFeatures();
   const navigation = useAppNavigation();
   const cameraFollow = useCameraFollow();
-  const hasPosition = useSharingState((state) => state.instruments.latestSample !== null);
   const offersTextMessage = useSharingState(selectOffersTextMessage);
   useKeepScreenAwake();
 
@@ -47,14 +45,7 @@ function PilotView({ share }: { share: ActiveShare }): ReactElement {
           <ShareCapsule share={share} />
         </MapHeader>
       }
-      notices={
-        <>
-          {!hasPosition && (
-            <Notice isFloating tone="info" icon={Satellite} title={t('gps.waiting')} />
-          )}
-          <ShareWarnings share={share} isFloating />
-        </>
-      }
+      notices={<ShareWarnings share={share} isFloating />}
       controls={
         !cameraFollow.isFollowing && (
           <IconButton

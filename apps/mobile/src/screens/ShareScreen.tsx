@@ -4,9 +4,10 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ActionButton } from '../components/pilot/ActionButton';
-import { ShareCountdown } from '../components/pilot/ShareCountdown';
+import { ShareCountdown, ShareCountdownSkeleton } from '../components/pilot/ShareCountdown';
 import { SharingEndedPage } from '../components/pilot/SharingEndedPage';
 import { ShareLinkCard } from '../components/pilot/ShareLinkCard';
 import { ShareWarnings } from '../components/pilot/ShareWarnings';
@@ -23,6 +24,8 @@ import { useAppNavigation } from '../navigation/routes';
 import { useLocationIntent } from '../navigation/useLocationIntent';
 import { radii, sizes } from '../theme';
 import { Button, EmptyState, IconDisc, Notice, Page, Skeleton } from '../ui';
+
+const MIN_HEIGHT_FOR_LINK_CARD = 740;
 
 export function ShareScreen(): ReactElement {
   const share = useSharingState((state) => state.share);
@@ -44,6 +47,9 @@ function ActivePage({ share }: { share: ActiveShare }): ReactElement {
   const navigation = useAppNavigation();
   const isQueued = useSharingState((state) => state.upload.status === 'queued');
   const offersTextMessage = useSharingState(selectOffersTextMessage);
+  // Without room, the card goes below the buttons, so that they need no scrolling.
+  const hasRoomForLinkCard =
+    useSafeAreaFrame().height >= MIN_HEIGHT_FOR_LINK_CARD && !offersTextMessage;
   return (
     <Page
       title={t(isQueued ? 'queued.pageTitle' : 'link.title')}
@@ -55,7 +61,7 @@ function ActivePage({ share }: { share: ActiveShare }): ReactElement {
         <Notice tone="warning" icon={CloudOff} title={t('queued.title')} body={t('queued.body')} />
       )}
       {offersTextMessage && <TextMessageButton variant="contrast" />}
-      <ShareLinkCard link={share.link} />
+      {hasRoomForLinkCard && <ShareLinkCard link={share.link} />}
       <ActionButton icon={ShareIcon} label={t('link.send')} action={sharing.sendLink} />
       <Button
         variant="secondary"
@@ -63,6 +69,7 @@ function ActivePage({ share }: { share: ActiveShare }): ReactElement {
         label={t('pilotView')}
         onPress={() => navigation.navigate('PilotView')}
       />
+      {!hasRoomForLinkCard && <ShareLinkCard link={share.link} />}
       <StopSharingButton variant="link" />
     </Page>
   );
@@ -80,7 +87,7 @@ function CreatingPage(): ReactElement {
 
   return (
     <Page title={t('creating.title')} onBack={() => navigation.goBack()}>
-      <Skeleton height={180} borderRadius={radii.xl} />
+      <ShareCountdownSkeleton />
       <Skeleton height={288} borderRadius={radii.xl} />
       <Skeleton height={sizes.control} borderRadius={radii.pill} />
       <Skeleton height={sizes.control} borderRadius={radii.pill} />

@@ -28,6 +28,6 @@ export function MapHeader({ onBack, children }: MapHeaderProps): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   status: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', justifyContent: 'center' },
-  // Centers the capsule, and shrinks first when the capsule needs the width.
-  spacer: { width: sizes.control, flexShrink: 1000 },
+  // Centers the capsule, with the width that the capsule leaves.
+  spacer: { flexGrow: 1000, maxWidth: sizes.control },
 });

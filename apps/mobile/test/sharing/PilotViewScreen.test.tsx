@@ -91,7 +91,7 @@ describe('map', () => {
   });
 
   it('stops following after a pan, until the pilot recenters', async () => {
-    const { map } = await renderInFlight();
+    const { map } = await renderInFlight({ speedMs: 0 });
     await perform(() => map.simulateUserPan());
     expect(map.props.camera).toBeNull();
     await pressButton('Center on balloon');

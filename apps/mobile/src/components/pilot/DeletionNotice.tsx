@@ -31,7 +31,7 @@ export function DeletionNotice({
           tone="warning"
           icon={CloudOff}
           title={t('deletion.pending')}
-          body={t('deletion.pendingBody')}
+          body={isFloating ? undefined : t('deletion.pendingBody')}
           isFloating={isFloating}
         />
       );

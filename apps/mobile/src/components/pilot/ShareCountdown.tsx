@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { getRemainingMs, type ActiveShare } from '../../features/sharing';
 import { useFormatter, useTimeMs } from '../../hooks';
 import { spacing } from '../../theme';
-import { Badge, Card, Label, ProgressBar, Text } from '../../ui';
+import { Badge, Card, Label, ProgressBar, Skeleton, Text } from '../../ui';
 import { useCountdown } from './useCountdown';
 import { useSharingState } from './useSharingState';
 import { useUploadStatus } from './useUploadStatus';
@@ -42,6 +42,17 @@ export function ShareCountdown({ share }: { share: ActiveShare }): ReactElement 
         trackColor="inkRaised"
       />
       <Text variant="caption" color="onInkSecondary">{`${lastUpload} · ${deletion}`}</Text>
+    </Card>
+  );
+}
+
+export function ShareCountdownSkeleton(): ReactElement {
+  return (
+    <Card variant="ink" style={styles.card}>
+      <Skeleton color="inkRaised" height={20} width="25%" />
+      <Skeleton color="inkRaised" height={60} width="65%" />
+      <Skeleton color="inkRaised" height={5} />
+      <Skeleton color="inkRaised" height={18} width="75%" />
     </Card>
   );
 }

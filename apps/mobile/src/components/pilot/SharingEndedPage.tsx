@@ -31,25 +31,25 @@ export function SharingEndedPage(): ReactElement {
       footer={
         <>
           <DeletionNotice />
+          {hasFlight && (
+            <Text variant="caption" color="textSecondary" isCentered>
+              {t('ended.replacesFlight')}
+            </Text>
+          )}
           <Button label={t('ended.startNew')} onPress={startNewShare} />
           {hasFlight && (
-            <>
-              <Button
-                variant="secondary"
-                icon={RouteIcon}
-                label={t('summary.title')}
-                onPress={() => navigation.navigate('FlightSummary')}
-              />
-              <Text variant="caption" color="textSecondary" isCentered>
-                {t('ended.replacesFlight')}
-              </Text>
-            </>
+            <Button
+              variant="secondary"
+              icon={RouteIcon}
+              label={t('summary.title')}
+              onPress={() => navigation.navigate('FlightSummary')}
+            />
           )}
         </>
       }
     >
       <EmptyState
-        illustration={<BalloonIllustration size={128} isLive={false} />}
+        illustration={<BalloonIllustration size={96} isLive={false} />}
         title={t(`ended.${cause}`)}
         body={t(`ended.${cause}Body`)}
       />

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { getBandMovement, isInBand, selectIsSharing, type WindBand } from '../../features/sharing';
 import { useFeatures, useFormatter } from '../../hooks';
 import { radii, spacing, useTheme } from '../../theme';
-import { Readout, Section, Text } from '../../ui';
+import { Readout, Text } from '../../ui';
 import { useSharingState } from './useSharingState';
 
 /** The wind in each altitude band that the flight has passed through, highest first. */
@@ -22,10 +22,15 @@ export function WindTable(): ReactElement {
   );
 
   return (
-    <Section title={t('wind.title')}>
-      <Text variant="caption" color="textSecondary">
-        {t(bands.length === 0 ? 'wind.empty' : 'wind.explanation')}
-      </Text>
+    <View style={styles.table}>
+      <View>
+        <Text variant="heading" role="heading">
+          {t('wind.title')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t(bands.length === 0 ? 'wind.empty' : 'wind.explanation')}
+        </Text>
+      </View>
       {bands.map((band) => (
         <WindRow
           key={band.lowerAltitudeM}
@@ -33,7 +38,7 @@ export function WindTable(): ReactElement {
           isCurrent={altitudeM !== null && isInBand(band, altitudeM)}
         />
       ))}
-    </Section>
+    </View>
   );
 }
 
@@ -84,6 +89,7 @@ const WindRow = memo(function WindRow({
 });
 
 const styles = StyleSheet.create({
+  table: { gap: spacing.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
