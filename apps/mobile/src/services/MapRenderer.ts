@@ -11,7 +11,7 @@ export interface MapPadding {
   left: number;
 }
 
-export interface CameraPosition {
+interface CameraPosition {
   /** Drawn in the middle of the area inside `padding`. */
   center: LatLon;
   zoom: number;

@@ -1,20 +1,11 @@
 import type { ViewerConfig } from '@downwind/core';
-import { createBaseStyle, type MapTheme } from '@downwind/core/map';
+import { createBaseStyle, MAPBOX_STREETS_METADATA, type MapTheme } from '@downwind/core/map';
 import type { StyleSpecification } from 'maplibre-gl';
 
 /** MapLibre takes the weight from the first name, and draws with the first available family. */
 export const LABEL_FONT = ['Inter SemiBold', 'Inter Variable'];
 
 const MAPBOX_TILE_URL = 'https://api.mapbox.com/v4/mapbox.mapbox-streets-v8/{z}/{x}/{y}.vector.pbf';
-const MAPBOX_MAX_ZOOM = 16;
-/** The three links that Mapbox's terms require. */
-const MAPBOX_ATTRIBUTION = [
-  ['https://www.mapbox.com/about/maps/', '© Mapbox'],
-  ['https://www.openstreetmap.org/copyright', '© OpenStreetMap'],
-  ['https://www.mapbox.com/map-feedback/', 'Improve this map'],
-]
-  .map(([url, text]) => `<a href="${url}" target="_blank" rel="noreferrer">${text}</a>`)
-  .join(' ');
 
 export interface BaseStyle {
   style: StyleSpecification;
@@ -41,8 +32,7 @@ export async function fetchBaseStyle(theme: MapTheme): Promise<BaseStyle> {
   if (!mapboxAccessToken) return PLAIN_STYLE;
   const style = createBaseStyle(theme, {
     tileUrl: `${MAPBOX_TILE_URL}?access_token=${encodeURIComponent(mapboxAccessToken)}`,
-    maxZoom: MAPBOX_MAX_ZOOM,
-    attribution: MAPBOX_ATTRIBUTION,
+    ...MAPBOX_STREETS_METADATA,
     labelFont: LABEL_FONT,
   });
   return { style, provider: 'mapbox' };

@@ -26,7 +26,19 @@ export interface TileProvider {
   labelFont: string[];
 }
 
-export function createEmptySources(
+export const MAPBOX_STREETS_METADATA: Pick<TileProvider, 'maxZoom' | 'attribution'> = {
+  maxZoom: 16,
+  // The three links that Mapbox's terms require.
+  attribution: [
+    ['https://www.mapbox.com/about/maps/', '© Mapbox'],
+    ['https://www.openstreetmap.org/copyright', '© OpenStreetMap'],
+    ['https://www.mapbox.com/map-feedback/', 'Improve this map'],
+  ]
+    .map(([url, text]) => `<a href="${url}" target="_blank" rel="noreferrer">${text}</a>`)
+    .join(' '),
+};
+
+function createEmptySources(
   sourceIds: readonly MapSourceId[],
 ): Record<string, SourceSpecification> {
   return Object.fromEntries(

@@ -96,8 +96,8 @@ function createDriftLayers(colors: MapColors, labelFont: string[]): LayerSpecifi
         'text-field': ['get', 'label'],
         'text-font': labelFont,
         'text-size': 12,
-        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-        'text-radial-offset': 0.8,
+        'text-anchor': ['get', 'labelAnchor'],
+        'text-radial-offset': 0.9,
       },
       paint: {
         'text-color': colors.drift,

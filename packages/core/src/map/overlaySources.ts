@@ -1,4 +1,4 @@
-import { toPosition } from '@downwind/routing/geometry';
+import { getBearingDeg, toPosition } from '@downwind/routing/geometry';
 import type { GeometryRange, LatLon, Position, Route } from '@downwind/routing/route';
 import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
 
@@ -52,11 +52,23 @@ export function createPathData(points: readonly LatLon[]): FeatureCollection {
   return createCollection(createLineFeatures(points.map(toPosition)));
 }
 
+/** Puts a label below or beside a line with this bearing on a north-up map, clear of the line. */
+function getLabelAnchor(bearingDeg: number): string {
+  const axisDeg = bearingDeg % 180;
+  if (axisDeg < 70) return 'top-left';
+  return axisDeg < 110 ? 'top' : 'top-right';
+}
+
 /** Data for both `drift` and `driftLabels`. */
 export function createDriftData(origin: LatLon, marks: readonly DriftMark[]): FeatureCollection {
   return createCollection([
     ...createLineFeatures([origin, ...marks].map(toPosition)),
-    ...marks.map((mark) => createPointFeature(mark, { label: mark.label })),
+    ...marks.map((mark) =>
+      createPointFeature(mark, {
+        label: mark.label,
+        labelAnchor: getLabelAnchor(getBearingDeg(origin, mark)),
+      }),
+    ),
   ]);
 }
 

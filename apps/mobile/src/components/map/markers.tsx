@@ -8,14 +8,14 @@ import { dayTheme } from '../../theme';
 import { BalloonArtwork } from './BalloonArtwork';
 import { GLIDE_DURATION_MS } from './camera';
 
-export type BalloonStatus = 'live' | 'stale' | 'landed';
-export type OwnMarkerKind = 'dot' | 'vehicle';
+type BalloonStatus = 'live' | 'stale' | 'landed';
+type OwnMarkerKind = 'dot' | 'vehicle';
 
-export interface MapBalloon extends LatLon {
+interface MapBalloon extends LatLon {
   status: BalloonStatus;
 }
 
-export interface MapOwnPosition extends LatLon {
+interface MapOwnPosition extends LatLon {
   headingDeg?: number | null;
 }
 

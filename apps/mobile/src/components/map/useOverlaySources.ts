@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useStableValue } from './useStableValue';
 
 /** The vehicle's position on the route: `point` lies on the segment that starts at `segmentIndex`. */
-export interface RouteProgress {
+interface RouteProgress {
   segmentIndex: number;
   point: LatLon;
 }

@@ -2,6 +2,7 @@ import {
   addOverlays,
   BASE_SOURCE_ID,
   createBaseStyle,
+  MAPBOX_STREETS_METADATA,
   type MapLayer,
   type MapTheme,
   type TileProvider,
@@ -11,11 +12,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 const MAPBOX_STREETS: TileProvider = {
   tileUrl: 'mapbox://tiles/mapbox.mapbox-streets-v8/{z}/{x}/{y}.vector.pbf',
-  maxZoom: 16,
-  attribution:
-    '<a href="https://www.mapbox.com/about/maps/">© Mapbox</a> ' +
-    '<a href="https://www.openstreetmap.org/about/">© OpenStreetMap</a> ' +
-    '<a href="https://apps.mapbox.com/feedback/">Improve this map</a>',
+  ...MAPBOX_STREETS_METADATA,
   glyphsUrl: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
   labelFont: ['DIN Pro Medium', 'Arial Unicode MS Regular'],
 };
