@@ -111,5 +111,5 @@ export const WOODS: Disc[] = [
   { center: [-5500, -4200], radiusM: 900 },
   { center: [700, 4600], radiusM: 800 },
   { center: [-5500, -300], radiusM: 560 },
-  { center: [150, 500], radiusM: 300 },
+  { center: [-750, 700], radiusM: 240 },
 ];

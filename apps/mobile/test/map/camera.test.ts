@@ -80,3 +80,20 @@ describe('follow', () => {
     expect(getFollowMove(25).zoom).toBeLessThan(getFollowMove(5).zoom);
   });
 });
+
+describe('walk', () => {
+  const destination = { lat: 50.002, lon: 9 };
+  const getWalkMove = (headingDeg: number) =>
+    getCameraMove({ mode: 'walk', point: ORIGIN, headingDeg, destination }, EDGES, PHONE)!;
+
+  it('centers between the crew and the balloon', () => {
+    expect(getWalkMove(90).center.lat).toBeCloseTo(50.001, 5);
+  });
+
+  it('fits a balloon to the side into the width of the screen', () => {
+    const move = getWalkMove(90);
+
+    const span = projectPoint(ORIGIN, move, PHONE).y - projectPoint(destination, move, PHONE).y;
+    expect(span).toBeCloseTo(PHONE.width - move.padding.left - move.padding.right, 0);
+  });
+});

@@ -1,4 +1,4 @@
-import { toLatLon } from '@downwind/routing';
+import { toLatLon, type LatLon } from '@downwind/routing';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
@@ -25,9 +25,26 @@ export type FlightMapProps = MarkerContent &
 
 const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
+/** A fit includes the route, and following on foot keeps the balloon in view. */
+function resolveCameraTarget(
+  { camera, balloon, isOnFoot }: FlightMapProps,
+  routeCorners: LatLon[],
+): CameraTarget | null {
+  if (camera?.mode === 'fit') return { ...camera, points: [...camera.points, ...routeCorners] };
+  if (camera?.mode === 'follow' && isOnFoot && balloon) {
+    return {
+      mode: 'walk',
+      point: camera.point,
+      headingDeg: camera.headingDeg,
+      destination: balloon,
+    };
+  }
+  return camera;
+}
+
 /** The map of every screen. It renders only when a prop changes in value. */
 export const FlightMap = memo(function FlightMap(props: FlightMapProps): ReactElement {
-  const { accessibilityLabel, camera, route, onUserPan } = props;
+  const { accessibilityLabel, route, onUserPan } = props;
   const { MapView } = useServices().mapRenderer;
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -38,8 +55,7 @@ export const FlightMap = memo(function FlightMap(props: FlightMapProps): ReactEl
   const padding = useStableValue({ ...NO_PADDING, ...props.padding });
 
   const routeCorners = useMemo(() => getCorners(route?.geometry.map(toLatLon) ?? []), [route]);
-  const target =
-    camera?.mode === 'fit' ? { ...camera, points: [...camera.points, ...routeCorners] } : camera;
+  const target = resolveCameraTarget(props, routeCorners);
   const move = target && getCameraMove(target, padding, measuredSize ?? windowSize);
   const cameraMove = useStableValue(move && isMotionReduced ? { ...move, durationMs: 0 } : move);
 

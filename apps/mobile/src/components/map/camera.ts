@@ -1,4 +1,11 @@
-import { getTurnAngleDeg, RADIANS_PER_DEGREE, type LatLon } from '@downwind/routing';
+import {
+  getBearingDeg,
+  getDestination,
+  getDistanceM,
+  getTurnAngleDeg,
+  RADIANS_PER_DEGREE,
+  type LatLon,
+} from '@downwind/routing';
 
 import type { CameraMove, MapPadding } from '../../services/MapRenderer';
 
@@ -7,7 +14,9 @@ export type CameraTarget =
   | { mode: 'fit'; points: readonly LatLon[] }
   | { mode: 'center'; point: LatLon; zoom?: number }
   /** Heading up and pitched, for driving. */
-  | { mode: 'follow'; point: LatLon; headingDeg: number | null; speedMs: number | null };
+  | { mode: 'follow'; point: LatLon; headingDeg: number | null; speedMs: number | null }
+  /** Heading up and flat, with both the crew and the balloon in view. */
+  | { mode: 'walk'; point: LatLon; headingDeg: number | null; destination: LatLon };
 
 export interface MapSize {
   width: number;
@@ -22,6 +31,7 @@ const TILE_SIZE = 512;
 const MAX_MERCATOR_LAT = 85;
 const DEFAULT_ZOOM = 13;
 const MAX_FIT_ZOOM = 15.5;
+const MAX_WALK_ZOOM = 17;
 /** Room for the markers around framed points. The balloon extends upward from its position. */
 const FIT_MARGIN: MapPadding = { top: 72, right: 44, bottom: 44, left: 44 };
 const MIN_VISIBLE_SIZE = 64;
@@ -75,6 +85,7 @@ function getFitMove(
   points: readonly LatLon[],
   coveredEdges: MapPadding,
   size: MapSize,
+  maxZoom: number,
 ): CameraMove | null {
   const [southwest, northeast] = getCorners(points);
   if (!southwest || !northeast) return null;
@@ -98,13 +109,28 @@ function getFitMove(
       lat: fromMercatorY((southY + northY) / 2),
       lon: getTurnAngleDeg(0, (southwest.lon + northeast.lon) / 2),
     },
-    zoom: Math.max(0, Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / TILE_SIZE))),
+    zoom: Math.max(0, Math.min(maxZoom, Math.log2(worldSize / TILE_SIZE))),
     headingDeg: 0,
     pitchDeg: 0,
     padding,
     durationMs: FIT_DURATION_MS,
     easing: 'ease',
   };
+}
+
+function getWalkMove(
+  target: Extract<CameraTarget, { mode: 'walk' }>,
+  coveredEdges: MapPadding,
+  size: MapSize,
+): CameraMove | null {
+  const { point, destination } = target;
+  const headingDeg = target.headingDeg ?? 0;
+  const bearingDeg = getBearingDeg(point, destination);
+  const distanceM = getDistanceM(point, destination);
+  // A north-up map needs the same zoom level for the destination turned back by the heading.
+  const turnedDestination = getDestination(point, bearingDeg - headingDeg, distanceM);
+  const move = getFitMove([point, turnedDestination], coveredEdges, size, MAX_WALK_ZOOM);
+  return move && { ...move, center: getDestination(point, bearingDeg, distanceM / 2), headingDeg };
 }
 
 function getFollowPadding(coveredEdges: MapPadding, size: MapSize): MapPadding {
@@ -131,7 +157,8 @@ export function getCameraMove(
   coveredEdges: MapPadding,
   size: MapSize,
 ): CameraMove | null {
-  if (target.mode === 'fit') return getFitMove(target.points, coveredEdges, size);
+  if (target.mode === 'fit') return getFitMove(target.points, coveredEdges, size, MAX_FIT_ZOOM);
+  if (target.mode === 'walk') return getWalkMove(target, coveredEdges, size);
   const glide = {
     center: { lat: target.point.lat, lon: target.point.lon },
     durationMs: GLIDE_DURATION_MS,
