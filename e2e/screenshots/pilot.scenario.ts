@@ -36,6 +36,7 @@ test('share, sending then queued', async ({ phone, capture }) => {
   await capture('share-link-copied');
   await phone.simulator.updatePhone({ isAirplaneMode: true });
   await phone.simulator.runFor(10);
+  await phone.page.getByRole('timer').scrollIntoViewIfNeeded();
   await capture('share-queued', SHORTENED_LINK);
   await phone.tap(phone.t('pilot:stop.action'));
   await capture('share-stop-confirmation', SHORTENED_LINK);

@@ -14,9 +14,12 @@ import { useAction } from '../components/pilot/useAction';
 import { useFlightTimes } from '../components/pilot/useFlightTimes';
 import { useSharingState } from '../components/pilot/useSharingState';
 import { WindTable } from '../components/pilot/WindTable';
+import { selectDeletionStatus } from '../features/sharing';
 import { useFeatures, usePlaceTitle } from '../hooks';
 import { useAppNavigation } from '../navigation/routes';
 import { Button, ConfirmSheet, IconButton, MapHeader, MapPage, StatusCapsule, Text } from '../ui';
+
+const NOTICE_HEIGHT = 48;
 
 export function FlightSummaryScreen(): ReactElement {
   const { t } = useTranslation('pilot');
@@ -25,6 +28,7 @@ export function FlightSummaryScreen(): ReactElement {
   const { isFollowing, suspendFollowing, resumeFollowing } = useCameraFollow();
   const flight = useSharingState((state) => state.flight);
   const { displayPath, lastPoint } = flight;
+  const hasNotice = useSharingState(selectDeletionStatus) !== null;
   const placeTitle = usePlaceTitle(lastPoint);
   const times = useFlightTimes(flight);
 
@@ -36,7 +40,7 @@ export function FlightSummaryScreen(): ReactElement {
           balloon={lastPoint && { lat: lastPoint.lat, lon: lastPoint.lon, status: 'landed' }}
           flightPath={displayPath}
           camera={isFollowing && lastPoint ? { mode: 'fit', points: displayPath } : null}
-          padding={padding}
+          padding={{ ...padding, top: padding.top + (hasNotice ? NOTICE_HEIGHT : 0) }}
           onUserPan={suspendFollowing}
         />
       )}

@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCameraFollow } from '../components/map/useCameraFollow';
 import { PilotMap } from '../components/pilot/PilotMap';
@@ -22,6 +22,8 @@ import { useAppNavigation } from '../navigation/routes';
 import { spacing } from '../theme';
 import { Button, IconButton, MapHeader, MapPage, StatusCapsule, Text } from '../ui';
 
+const MIN_ACTION_WIDTH = 132;
+
 export function PilotViewScreen(): ReactElement {
   const share = useSharingState(selectActiveShare);
   return share ? <PilotView share={share} /> : <SharingEndedPage />;
@@ -33,6 +35,11 @@ function PilotView({ share }: { share: ActiveShare }): ReactElement {
   const navigation = useAppNavigation();
   const cameraFollow = useCameraFollow();
   const offersTextMessage = useSharingState(selectOffersTextMessage);
+  // The two buttons stack when a large font leaves no room for their words.
+  const actionStyle = [
+    styles.action,
+    { flexBasis: MIN_ACTION_WIDTH * useWindowDimensions().fontScale },
+  ];
   useKeepScreenAwake();
 
   return (
@@ -66,9 +73,9 @@ function PilotView({ share }: { share: ActiveShare }): ReactElement {
           icon={share.isLanded ? Undo : Flag}
           label={t(share.isLanded ? 'landing.undo' : 'landing.mark')}
           onPress={() => sharing.setLanded(!share.isLanded)}
-          style={styles.action}
+          style={actionStyle}
         />
-        <StopSharingButton variant="danger" style={styles.action} />
+        <StopSharingButton variant="danger" style={actionStyle} />
       </View>
       {!offersTextMessage && (
         <Text variant="caption" color="textSecondary" isCentered>
@@ -90,5 +97,5 @@ function ShareCapsule({ share }: { share: ActiveShare }): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, flexBasis: 132, paddingHorizontal: spacing.md },
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

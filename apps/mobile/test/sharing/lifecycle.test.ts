@@ -123,6 +123,15 @@ describe.each([
   });
 });
 
+it('keeps the crew updated after the device clock is set back by 90 min', async () => {
+  const pilot = await createSharingPilot();
+  await pilot.flight.emitFix();
+  pilot.fakeRelay.clockOffsetMs = 90 * 60_000;
+  await pilot.clock.jumpBy(-90 * 60_000);
+  await pilot.flight.emitFix({ altM: 777 });
+  expect(pilot.fakeRelay.getSnapshot(pilot.getActiveShare().id)?.fix?.altM).toBe(777);
+});
+
 describe('expiry', () => {
   it('happens after exactly 4 h, also offline', async () => {
     const pilot = await createSharingPilot();

@@ -69,7 +69,7 @@ function CopyLinkButton({ link }: { link: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingTop: spacing.sm },
+  card: { gap: spacing.sm, paddingTop: spacing.md },
   // Scanners need dark modules inside a light margin, at night too.
   qrCode: {
     alignSelf: 'center',

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getBandMovement, isInBand, selectIsSharing, type WindBand } from '../../features/sharing';
@@ -9,6 +9,8 @@ import { useFeatures, useFormatter } from '../../hooks';
 import { radii, spacing, useTheme } from '../../theme';
 import { Readout, Text } from '../../ui';
 import { useSharingState } from './useSharingState';
+
+const MIN_RANGE_WIDTH = 76;
 
 /** The wind in each altitude band that the flight has passed through, highest first. */
 export function WindTable(): ReactElement {
@@ -51,6 +53,7 @@ const WindRow = memo(function WindRow({
 }): ReactElement {
   const { t } = useTranslation('pilot');
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const formatter = useFormatter();
   const { speedMs, courseDeg } = getBandMovement(band);
   const range = `${formatter.formatAltitude(band.lowerAltitudeM).value}–${formatter.formatAltitude(band.upperAltitudeM).text}`;
@@ -67,7 +70,7 @@ const WindRow = memo(function WindRow({
       aria-label={t('wind.row', { range, speed: speed.text, track, time })}
       style={[styles.row, { backgroundColor: isCurrent ? colors.contrast : colors.fill }]}
     >
-      <View style={styles.range}>
+      <View style={[styles.range, { flexBasis: MIN_RANGE_WIDTH * fontScale }]}>
         <Text variant="bodyStrong" color={color}>
           {range}
         </Text>
@@ -92,13 +95,14 @@ const styles = StyleSheet.create({
   table: { gap: spacing.sm },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.lg,
   },
-  range: { flex: 1 },
+  range: { flexGrow: 1 },
   track: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   speed: { minWidth: 72, alignItems: 'flex-end' },
 });

@@ -20,7 +20,7 @@ import { persistSharing } from './sharingStorage';
 import { createUploader } from './uploader';
 import { createWriteTokens } from './writeTokens';
 
-export const GPS_TIMEOUT_MS = 20_000;
+const GPS_TIMEOUT_MS = 20_000;
 
 export interface SharingFeature extends CrewMessages {
   store: SharingStore;
@@ -71,15 +71,24 @@ export function createSharingFeature(dependencies: SharingDependencies): Sharing
     await Promise.all([uploader.runIfDue(), deletionSender.runIfDue()]);
   }
 
+  /** Otherwise the relay would ignore each fix until the device clock has caught up. */
+  function compensateClockSetBack(sample: LocationSample): void {
+    const previousTimeMs = store.getState().instruments.latestSample?.timestampMs ?? -Infinity;
+    const wasSetBack = previousTimeMs > Math.max(sample.timestampMs, clock.getTimeMs());
+    if (wasSetBack) lifecycle.shiftClockOffset(previousTimeMs - sample.timestampMs + 1);
+  }
+
   async function applySamples(samples: LocationSample[]): Promise<void> {
     const state = store.getState();
-    if (!selectIsSharing(state) || samples.length === 0) return;
+    const [firstSample] = samples;
+    if (!selectIsSharing(state) || !firstSample) return;
+    compensateClockSetBack(firstSample);
     const instruments = samples.reduce(applySample, state.instruments);
     store.setState({ instruments, isGpsLost: false });
     cancelGpsTimer?.();
     cancelGpsTimer = clock.startTimer(() => store.setState({ isGpsLost: true }), GPS_TIMEOUT_MS);
 
-    const share = selectActiveShare(state);
+    const share = selectActiveShare(store.getState());
     if (share) await recorder.recordSamples(share, samples);
     else samplesBeforeRegistration.push(...samples);
   }

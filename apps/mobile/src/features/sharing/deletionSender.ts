@@ -5,7 +5,7 @@ import { createPeriodicTask, type PeriodicTask } from './periodicTask';
 import { getRemainingMs, type PendingDeletion, type SharingStore } from './sharingState';
 import type { WriteTokens } from './writeTokens';
 
-export const DELETION_RETRY_INTERVAL_MS = 10_000;
+const DELETION_RETRY_INTERVAL_MS = 10_000;
 
 type DeletionSenderDependencies = Pick<Services, 'clock' | 'logError'> & {
   store: SharingStore;

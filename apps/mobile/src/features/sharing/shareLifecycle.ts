@@ -34,6 +34,8 @@ export interface ShareLifecycle {
   expireShare(): Promise<void>;
   /** Expires the active share if its time is over, and otherwise restarts the expiry timer. */
   checkExpiry(): Promise<void>;
+  /** Keeps the active share on the relay's time after the device clock was set back. */
+  shiftClockOffset(shiftMs: number): void;
 }
 
 /** The transitions of `Share['status']`. */
@@ -117,7 +119,13 @@ export function createShareLifecycle(dependencies: ShareLifecycleDependencies): 
     cancelExpiryTimer = clock.startTimer(() => void checkExpiry(), remainingMs);
   }
 
-  return { createShare, stopShare, expireShare, checkExpiry };
+  function shiftClockOffset(shiftMs: number): void {
+    const share = selectActiveShare(store.getState());
+    if (share)
+      store.setState({ share: { ...share, clockOffsetMs: share.clockOffsetMs + shiftMs } });
+  }
+
+  return { createShare, stopShare, expireShare, checkExpiry, shiftClockOffset };
 }
 
 function getCause(error: unknown): RegistrationFailure {

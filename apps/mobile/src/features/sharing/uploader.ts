@@ -11,7 +11,7 @@ import { createPeriodicTask, type PeriodicTask } from './periodicTask';
 import { getCurrentFix, selectActiveShare, type SharingStore } from './sharingState';
 import type { WriteTokens } from './writeTokens';
 
-export const UPLOAD_INTERVAL_MS = 5000;
+const UPLOAD_INTERVAL_MS = 5000;
 
 type UploaderDependencies = Pick<Services, 'clock' | 'device' | 'logError'> & {
   store: SharingStore;
