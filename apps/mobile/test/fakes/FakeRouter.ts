@@ -3,6 +3,14 @@ import type { Route, Router, RouteRequest } from '@downwind/routing/route';
 
 import { buildRoute } from './buildRoute';
 
+export function buildStraightRoute({ from, to }: RouteRequest): Route {
+  return buildRoute(
+    from,
+    [{ bearingDeg: getBearingDeg(from, to), lengthM: getDistanceM(from, to) }],
+    to,
+  );
+}
+
 export class FakeRouter implements Router {
   /** The answer to every request. While null, the route is a straight line to the target. */
   route: Route | null = null;
@@ -30,14 +38,6 @@ export class FakeRouter implements Router {
     const { stalledResponses } = this;
     if (stalledResponses) await new Promise<void>((resolve) => stalledResponses.push(resolve));
     if (this.error) throw this.error;
-    const { from, to } = request;
-    return (
-      this.route ??
-      buildRoute(
-        from,
-        [{ bearingDeg: getBearingDeg(from, to), lengthM: getDistanceM(from, to) }],
-        to,
-      )
-    );
+    return this.route ?? buildStraightRoute(request);
   }
 }

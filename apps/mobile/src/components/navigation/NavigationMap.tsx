@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { getVehiclePose, isActive, isPastRoute, type NavSession } from '../../features/guidance';
 import { createReceivedShare, selectShare } from '../../features/receivedShares';
-import { useBalloonOverlay, useFeatures } from '../../hooks';
+import { useBalloonOverlay, useFeatures, useOwnLocation } from '../../hooks';
 import type { CameraTarget } from '../map/camera';
 import { FlightMap } from '../map/FlightMap';
 
@@ -48,6 +48,8 @@ export function NavigationMap({
   const share = useStore(useFeatures().receivedShares.store, (state) =>
     selectShare(state, shareId),
   );
+  // A session stops following the vehicle when it arrives or fails; the map does not.
+  const ownLocation = useOwnLocation();
   // The destination outlasts a share that has ended or was removed from the recent list.
   const overlay = useBalloonOverlay(share ?? createReceivedShare(shareId, session.startedAtMs));
   return (
@@ -55,7 +57,7 @@ export function NavigationMap({
       {...overlay}
       accessibilityLabel={t('map')}
       balloon={{ lat: balloon.lat, lon: balloon.lon, status: overlay.balloon?.status ?? 'stale' }}
-      ownPosition={getVehiclePose(session)}
+      ownPosition={isActive(session) ? getVehiclePose(session) : ownLocation}
       ownMarker={guidance && isActive(session) ? 'vehicle' : 'dot'}
       route={isActive(session) ? guidance?.guidedRoute.route : null}
       routeProgress={

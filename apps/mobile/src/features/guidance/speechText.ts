@@ -3,7 +3,7 @@ import type { i18n as I18n } from 'i18next';
 
 import { addWay, capitalizeText, getAction, type GuidanceTranslator } from './maneuverText';
 import type { Announcement } from './session/announcements';
-import type { Step } from './session/steps';
+import { isCaution, type Step } from './session/steps';
 
 function roundTo(value: number, step: number): number {
   return Math.max(step, Math.round(value / step) * step);
@@ -12,7 +12,8 @@ function roundTo(value: number, step: number): number {
 /** Coarser than on the screen, and with units in full, which every speech engine reads right. */
 function getSpokenDistance(distanceM: number, t: GuidanceTranslator): string {
   if (distanceM >= 950) {
-    return t('speech.kilometers', { count: roundTo(distanceM / 1000, distanceM < 3000 ? 0.5 : 1) });
+    const kilometers = roundTo(distanceM / 1000, distanceM < 3000 ? 0.5 : 1);
+    return kilometers === 1 ? t('speech.oneKilometer') : t('speech.kilometers', { kilometers });
   }
   const stepM = distanceM < 100 ? 10 : distanceM < 400 ? 50 : 100;
   return t('speech.meters', { meters: roundTo(distanceM, stepM) });
@@ -25,6 +26,14 @@ function getCautions({ maneuver, cautions }: Step, t: GuidanceTranslator): strin
     .map((caution) => getAction(caution, t));
 }
 
+function getThenSentences(step: Step, t: GuidanceTranslator): string[] {
+  const instruction = getAction(step.maneuver, t);
+  return [
+    isCaution(step.maneuver) ? instruction : t('speech.then', { instruction }),
+    ...getCautions(step, t),
+  ];
+}
+
 function getStepSentences(
   { step, distanceM, isWayNamed, thenStep }: Announcement & { kind: 'step' },
   t: GuidanceTranslator,
@@ -34,12 +43,13 @@ function getStepSentences(
   const instruction = isWayNamed ? addWay(action, maneuver, t) : action;
   if (distanceM !== null)
     return [t('speech.inDistance', { distance: getSpokenDistance(distanceM, t), instruction })];
-  if (!thenStep) return [instruction, ...getCautions(step, t)];
-  const cautions = new Set([...getCautions(step, t), ...getCautions(thenStep, t)]);
-  return [
-    t('speech.then', { instruction, nextInstruction: getAction(thenStep.maneuver, t) }),
-    ...cautions,
-  ];
+  const cautions = getCautions(step, t);
+  if (!thenStep) return [instruction, ...cautions];
+  if (cautions.length > 0 || isCaution(maneuver) || isCaution(thenStep.maneuver)) {
+    return [...new Set([instruction, ...cautions, ...getThenSentences(thenStep, t)])];
+  }
+  const nextInstruction = getAction(thenStep.maneuver, t);
+  return [t('speech.twoSteps', { instruction, nextInstruction }), ...getCautions(thenStep, t)];
 }
 
 function getSentences(announcement: Announcement, t: GuidanceTranslator): string[] {
@@ -66,6 +76,8 @@ function getSentences(announcement: Announcement, t: GuidanceTranslator): string
           direction: getDirection(announcement.bearingDeg),
         }),
       ];
+    case 'then':
+      return getThenSentences(announcement.step, t);
     case 'step':
       return getStepSentences(announcement, t);
   }

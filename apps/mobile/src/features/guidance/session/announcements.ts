@@ -24,6 +24,8 @@ export type Announcement =
   | { kind: 'depart'; maneuver: Maneuver; bearingDeg: number }
   | { kind: 'approach' | 'onFoot'; distanceM: number; bearingDeg: number }
   | { kind: 'followRoute'; distanceM: number }
+  /** Said at a turn, about the step directly after it. */
+  | { kind: 'then'; step: Step }
   | {
       kind: 'step';
       step: Step;
@@ -44,8 +46,8 @@ export interface Voice {
   spokenAtMs: number;
   /** Estimated end of the current utterance. */
   silentAtMs: number;
-  /** The steps of the last prompt. They are recognized in a later route too. */
-  promptedSteps: { step: Step; stage: PromptStage }[];
+  /** The coming steps that have been spoken. They are recognized in a later route too. */
+  promptedSteps: { step: Step; stage: PromptStage; distanceM: number }[];
   /** The driver has heard nothing about the current route yet. */
   needsIntroduction: boolean;
   /** Reset when the vehicle joins a route, so that a drive on unmapped ground hears it once. */

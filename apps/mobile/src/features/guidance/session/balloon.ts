@@ -1,4 +1,4 @@
-import { getFreshness, isAccurateFix } from '@downwind/core';
+import { getFreshness, isAccurateFix, MIN_MOVING_SPEED_MS } from '@downwind/core';
 import { getDistanceM } from '@downwind/routing/geometry';
 import type { LatLon } from '@downwind/routing/route';
 
@@ -12,19 +12,32 @@ export interface Balloon extends LatLon {
   /** On the device's clock. Null for pasted coordinates, which do not age. */
   recordedAtMs: number | null;
   isLanded: boolean;
+  /** Time of the last earlier fix at which the balloon moved. */
+  movedAtMs?: number;
 }
 
 const ARRIVAL_RADIUS_M = 50;
 const MAX_ARRIVAL_HEIGHT_M = 100;
-const MIN_FLYING_SPEED_MS = 1;
+
+/** Outlasts a gap in the signal. After that, the balloon has probably landed out of coverage. */
+const MAX_FLYING_FIX_AGE_MS = 5 * 60_000;
+/** Near the ground, a flying balloon can stand still for a moment. */
+const MAX_HOVER_DURATION_MS = 30_000;
 /** A balloon at a steeper angle above the vehicle is not standing on a hillside. */
 const MAX_TERRAIN_SLOPE = 0.5;
 
+function isMoving({ speedMs }: Balloon): boolean {
+  return (speedMs ?? 0) >= MIN_MOVING_SPEED_MS;
+}
+
 /** An inaccurate fix does not move the destination, but its landed flag counts. */
 export function mergeBalloon(held: Balloon, received: Balloon): Balloon {
-  return isAccurateFix(received) || !isAccurateFix(held)
-    ? received
-    : { ...held, isLanded: received.isLanded };
+  if (isAccurateFix(held) && !isAccurateFix(received))
+    return { ...held, isLanded: received.isLanded };
+  return {
+    ...received,
+    movedAtMs: isMoving(held) ? (held.recordedAtMs ?? undefined) : held.movedAtMs,
+  };
 }
 
 export function isBalloonLive({ recordedAtMs }: Balloon, timeMs: number): boolean {
@@ -55,13 +68,14 @@ export function isOverhead(balloon: Balloon, vehicle: Vehicle): boolean {
 
 /** False when in doubt: the crew then goes to the last known position. */
 export function isFlying(balloon: Balloon, vehicle: Vehicle, timeMs: number): boolean {
-  if (balloon.isLanded || !isBalloonLive(balloon, timeMs)) return false;
+  const ageMs = timeMs - (balloon.recordedAtMs ?? timeMs);
+  if (balloon.isLanded || ageMs > MAX_FLYING_FIX_AGE_MS) return false;
+  const hasJustStopped = timeMs - (balloon.movedAtMs ?? -Infinity) <= MAX_HOVER_DURATION_MS;
   const maxGroundHeightM = Math.max(
     MAX_ARRIVAL_HEIGHT_M,
     getDistanceM(vehicle, balloon) * MAX_TERRAIN_SLOPE,
   );
   return (
-    (balloon.speedMs ?? 0) >= MIN_FLYING_SPEED_MS ||
-    getHeightAboveM(balloon, vehicle) > maxGroundHeightM
+    isMoving(balloon) || hasJustStopped || getHeightAboveM(balloon, vehicle) > maxGroundHeightM
   );
 }

@@ -19,11 +19,24 @@ export interface Deviation {
 
 const OFF_ROUTE_FIX_COUNT = 3;
 const MIN_DEPARTURE_DISTANCE_M = 50;
+const MIN_APPROACH_FRACTION = 0.7;
 const ROUTE_END_DISTANCE_M = 20;
 const CROSS_COUNTRY_RADIUS_M = 150;
 
 export function createDeviation({ lat, lon }: LatLon): Deviation {
   return { state: 'approaching', origin: { lat, lon }, offRouteFixCount: 0 };
+}
+
+/** A vehicle that heads for the route's start is doing what it was told, however far it moves. */
+function hasDeparted({ origin }: Deviation, { start }: GuidedRoute, vehicle: LatLon): boolean {
+  const movedM = getDistanceM(origin, vehicle);
+  const gainedM = getDistanceM(origin, start.point) - getDistanceM(vehicle, start.point);
+  return movedM >= MIN_DEPARTURE_DISTANCE_M && gainedM < movedM * MIN_APPROACH_FRACTION;
+}
+
+function isNearTarget(guidedRoute: GuidedRoute, vehicle: LatLon): boolean {
+  const radiusM = Math.max(CROSS_COUNTRY_RADIUS_M, guidedRoute.route.offNetworkDistanceM);
+  return getDistanceM(vehicle, getTarget(guidedRoute)) <= radiusM;
 }
 
 /** Takes each reliable fix once, with the `progress` that it led to. */
@@ -33,30 +46,20 @@ export function updateDeviation(
   progress: Progress,
   vehicle: LatLon,
 ): Deviation {
-  if (deviation.state === 'atEnd') return deviation;
+  const { state, origin } = deviation;
+  if (state === 'atEnd') return deviation;
   if (progress.offsetM !== null) {
     const isAtEnd = guidedRoute.end.distanceM - progress.distanceM <= ROUTE_END_DISTANCE_M;
-    return { ...deviation, state: isAtEnd ? 'atEnd' : 'onRoute', offRouteFixCount: 0 };
+    return { origin, state: isAtEnd ? 'atEnd' : 'onRoute', offRouteFixCount: 0 };
   }
 
-  const isNearTarget =
-    getDistanceM(vehicle, getTarget(guidedRoute)) <=
-    Math.max(CROSS_COUNTRY_RADIUS_M, guidedRoute.route.offNetworkDistanceM);
-  if (deviation.state === 'approaching') {
-    if (isNearTarget) return { ...deviation, state: 'crossCountry' };
-    const hasDeparted =
-      deviation.offRouteFixCount > 0 ||
-      getDistanceM(deviation.origin, vehicle) >= MIN_DEPARTURE_DISTANCE_M;
-    if (!hasDeparted) return deviation;
-  }
-
-  if (deviation.state === 'crossCountry' && isNearTarget)
-    return { ...deviation, offRouteFixCount: 0 };
   const offRouteFixCount = deviation.offRouteFixCount + 1;
-  if (offRouteFixCount < OFF_ROUTE_FIX_COUNT) return { ...deviation, offRouteFixCount };
-  return isNearTarget
-    ? { ...deviation, state: 'crossCountry', offRouteFixCount: 0 }
-    : { ...deviation, state: 'offRoute', offRouteFixCount };
+  const isConfirmed = offRouteFixCount >= OFF_ROUTE_FIX_COUNT;
+  if (isNearTarget(guidedRoute, vehicle) && (isConfirmed || state !== 'onRoute')) {
+    return { origin, state: 'crossCountry', offRouteFixCount: 0 };
+  }
+  if (state === 'approaching' && !hasDeparted(deviation, guidedRoute, vehicle)) return deviation;
+  return { origin, state: isConfirmed ? 'offRoute' : state, offRouteFixCount };
 }
 
 /** Whether an arrow to the balloon has taken over from the route. */

@@ -23,6 +23,27 @@ function shiftRanges(ranges: GeometryRange[], offset: number): GeometryRange[] {
   }));
 }
 
+/** Adds the leg of a maneuver that is left out to the maneuver before it. */
+function extendManeuver(maneuver: Maneuver, { distanceM, durationS }: Maneuver): Maneuver {
+  return {
+    ...maneuver,
+    distanceM: maneuver.distanceM + distanceM,
+    durationS: maneuver.durationS + durationS,
+  };
+}
+
+/** A route that starts on a restricted way warns of it, which a driver on that way has heard. */
+export function removeInitialRestriction(route: Route): Route {
+  const index = route.maneuvers.findIndex(
+    ({ type, atIndex }) => type === 'restrictedAccess' && atIndex === 0,
+  );
+  const [previous, restriction] = [route.maneuvers[index - 1], route.maneuvers[index]];
+  if (!previous || !restriction) return route;
+  const maneuvers = [...route.maneuvers];
+  maneuvers.splice(index - 1, 2, extendManeuver(previous, restriction));
+  return { ...route, maneuvers };
+}
+
 /** The maneuvers from `start` to `end`, led by a `depart`. The last one runs to `end`. */
 function cutManeuvers(
   { guidedRoute }: Guidance,
@@ -36,7 +57,7 @@ function cutManeuvers(
     const isKept =
       segment &&
       maneuver.type !== 'depart' &&
-      segment.index >= startIndex &&
+      segment.startDistanceM >= start.distanceM &&
       segment.index <= end.segment.index;
     return isKept ? [{ maneuver, legStart: getPointOnSegment(segment, 0) }] : [];
   });
@@ -74,13 +95,7 @@ export function joinRoutes(guidance: Guidance, junction: RoutePoint, continuatio
 
   const leadingManeuvers = cutManeuvers(guidance, start, junction, depart).map(
     (maneuver, index, all) =>
-      index < all.length - 1
-        ? maneuver
-        : {
-            ...maneuver,
-            distanceM: maneuver.distanceM + depart.distanceM,
-            durationS: maneuver.durationS + depart.durationS,
-          },
+      index < all.length - 1 ? maneuver : extendManeuver(maneuver, depart),
   );
   return {
     ...continuation,

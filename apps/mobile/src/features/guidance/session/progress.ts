@@ -29,6 +29,7 @@ export interface Progress extends RoutePoint {
 const MAX_ROUTE_OFFSET_M = 40;
 const MAX_FOLLOWING_OFFSET_M = 25;
 const MAX_FOLLOWING_HEADING_ERROR_DEG = 75;
+
 const LOOKBEHIND_M = 20;
 const LOOKAHEAD_M = 200;
 /** Bounds the work per fix during a long excursion. */
@@ -38,7 +39,8 @@ const MAX_SPEED_MS = 40;
 
 // Costs are in meters of offset. They choose among parts of the route that lie side by side.
 const OPPOSITE_HEADING_COST = 40;
-const JUMP_COST_PER_METER = 0.2;
+const JUMP_TOLERANCE_M = 20;
+const JUMP_COST_PER_METER = 0.3;
 const MAX_JUMP_COST = 20;
 
 export function createProgress({ start }: GuidedRoute): Progress {
@@ -79,10 +81,8 @@ function findMatch(
     );
     const offsetM = getDistanceM(candidate.point, vehicle);
     const headingCost = (OPPOSITE_HEADING_COST * getHeadingErrorDeg(vehicle, segment)) / 180;
-    const jumpCost = Math.min(
-      MAX_JUMP_COST,
-      JUMP_COST_PER_METER * Math.abs(candidate.distanceM - expectedDistanceM),
-    );
+    const jumpM = Math.max(0, Math.abs(candidate.distanceM - expectedDistanceM) - JUMP_TOLERANCE_M);
+    const jumpCost = Math.min(MAX_JUMP_COST, JUMP_COST_PER_METER * jumpM);
     const cost = offsetM + headingCost + jumpCost;
     if (offsetM <= MAX_ROUTE_OFFSET_M && cost < bestCost) {
       bestMatch = candidate;
@@ -107,6 +107,10 @@ export function advanceProgress(
   );
   const match = findMatch(guidedRoute, progress, vehicle, reachM);
   if (!match) return { ...progress, offsetM: null, unmatchedDistanceM: reachM };
+
+  // An outlier would skip a turn, and leave the true position behind the searched range.
+  if (vehicle.hasJumped && !previous.hasJumped && progress.offsetM !== null)
+    return { ...progress, unmatchedDistanceM: reachM };
 
   let { stepIndex } = progress;
   while ((guidedRoute.steps[stepIndex]?.completionDistanceM ?? Infinity) < match.distanceM)

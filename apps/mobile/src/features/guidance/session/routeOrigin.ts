@@ -3,11 +3,13 @@ import type { LatLon, RouteOrigin } from '@downwind/routing/route';
 import { getPointAhead, type RoutePoint } from './guidedRoute';
 import type { GuidedSession } from './navSession';
 import { isFollowingRoute } from './progress';
+import { hasPrompted } from './stepPrompts';
 import { isCaution } from './steps';
 import { getDrivingHeadingDeg, isDriving, isReliable, type Vehicle } from './vehicle';
 
 /** Covers the request, the prompt and the braking before the first turn of a new route. */
 const REACTION_TIME_S = 10;
+const MIN_GAP_SPEED_MS = 15;
 /** At a junction itself, the router could start on any of its ways. */
 const JUNCTION_CLEARANCE_M = 20;
 const ROUNDABOUT_CLEARANCE_M = 150;
@@ -25,36 +27,40 @@ export function toRouteOrigin({ point, segment }: RoutePoint): RouteOrigin {
   return { ...point, headingDeg: segment.bearingDeg };
 }
 
-function isOnRoute({ guidance, vehicle }: GuidedSession): boolean {
-  return (
-    guidance.deviation.state === 'onRoute' &&
-    isReliable(vehicle) &&
-    isFollowingRoute(guidance.progress, vehicle)
-  );
-}
-
 /**
  * On the route, the matched point keeps GPS noise from starting on a neighboring way, and the
- * route's bearing keeps a vehicle at a red light from being sent backward.
+ * heading keeps a vehicle that waits at a red light or at the route's end from being sent backward.
  */
-export function getCurrentOrigin(session: GuidedSession): RouteOrigin {
-  const hasDriven = session.vehicle.headingDeg !== null;
-  return hasDriven && isOnRoute(session)
-    ? toRouteOrigin(session.guidance.progress)
-    : getVehicleOrigin(session.vehicle);
+export function getCurrentOrigin({
+  vehicle,
+  guidance: { progress, deviation },
+}: GuidedSession): RouteOrigin {
+  const { headingDeg } = vehicle;
+  if (headingDeg === null || !isReliable(vehicle) || !isFollowingRoute(progress, vehicle))
+    return getVehicleOrigin(vehicle);
+  return deviation.state === 'atEnd'
+    ? { ...getVehicleOrigin(vehicle), headingDeg }
+    : toRouteOrigin(progress);
 }
 
 /**
  * The nearest point ahead at which the driver can still follow a different route. Null unless
  * the vehicle is driving on the route.
  */
-export function findJunction(session: GuidedSession): RoutePoint | null {
-  const { vehicle, guidance } = session;
-  if (!isOnRoute(session) || !isDriving(vehicle)) return null;
-  const { guidedRoute, progress } = guidance;
-  let distanceM = progress.distanceM + vehicle.speedMs * REACTION_TIME_S;
+export function findJunction(
+  { vehicle, guidance, voice }: GuidedSession,
+  timeMs: number,
+): RoutePoint | null {
+  const { guidedRoute, progress, deviation } = guidance;
+  if (deviation.state !== 'onRoute' || !isReliable(vehicle) || !isDriving(vehicle)) return null;
+  // In a GPS gap the vehicle drives on along the route, possibly faster.
+  const gapS = (timeMs - vehicle.timestampMs) / 1000;
+  const gapDistanceM = Math.max(0, gapS) * Math.max(vehicle.speedMs, MIN_GAP_SPEED_MS);
+  let distanceM = progress.distanceM + gapDistanceM + vehicle.speedMs * REACTION_TIME_S;
   for (const step of guidedRoute.steps.slice(progress.stepIndex, -1)) {
-    if (step.distanceM > distanceM + JUNCTION_CLEARANCE_M) break;
+    // A turn that the driver has been told to take now is not withdrawn.
+    if (step.distanceM > distanceM + JUNCTION_CLEARANCE_M && !hasPrompted(voice, step, 'act'))
+      break;
     const clearanceM =
       step.maneuver.type === 'roundabout' ? ROUNDABOUT_CLEARANCE_M : JUNCTION_CLEARANCE_M;
     distanceM = Math.max(distanceM, step.distanceM + clearanceM);

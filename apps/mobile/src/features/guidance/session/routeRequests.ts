@@ -21,7 +21,7 @@ import {
   getVehicleOrigin,
   toRouteOrigin,
 } from './routeOrigin';
-import { isReliable } from './vehicle';
+import { isCurrent, isReliable } from './vehicle';
 
 const RETARGET_DISTANCE_M = 150;
 const RETARGET_INTERVAL_MS = 30_000;
@@ -82,8 +82,15 @@ function getExcludedAccessPoints(session: GuidedSession): NavSession['excludedAc
   return hasBalloonMoved(session) ? [] : session.excludedAccessPoints;
 }
 
+/** The last fix is an outlier or the start of a deviation. The next ones will tell which. */
+function isPositionInDoubt({ vehicle, guidance }: GuidedSession, timeMs: number): boolean {
+  return (
+    (vehicle.hasJumped || guidance.deviation.offRouteFixCount > 0) && isCurrent(vehicle, timeMs)
+  );
+}
+
 function startRetargeting(session: GuidedSession, timeMs: number): NavSession {
-  const junction = findJunction(session);
+  const junction = findJunction(session, timeMs);
   const from = junction ? toRouteOrigin(junction) : getCurrentOrigin(session);
   return startRequest(
     { ...session, retargetedAtMs: timeMs },
@@ -119,7 +126,9 @@ function requestUpdateIfDue(session: GuidedSession, timeMs: number): NavSession 
   if (reason !== 'balloonMoved') return startRerouting(session, reason);
   const isIntervalOver =
     session.retargetedAtMs === null || timeMs - session.retargetedAtMs >= RETARGET_INTERVAL_MS;
-  return isIntervalOver ? startRetargeting(session, timeMs) : session;
+  return isIntervalOver && !isPositionInDoubt(session, timeMs)
+    ? startRetargeting(session, timeMs)
+    : session;
 }
 
 /** Starts the first request, a rerouting or a re-targeting. Runs after every event. */

@@ -3,7 +3,7 @@ import type { Route } from '@downwind/routing/route';
 import type { RouteSource } from '../../routing';
 import { queueMessage, updateVoice } from './announcements';
 import { isPastRoute } from './deviation';
-import { joinRoutes } from './joinRoutes';
+
 import {
   isDetour,
   showNotice,
@@ -13,7 +13,7 @@ import {
   type PendingRequest,
 } from './navSession';
 import { hasWithdrawnStep } from './stepPrompts';
-import { createGuidance } from './tracking';
+import { createGuidance, replaceGuidance } from './tracking';
 
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -36,7 +36,7 @@ function applyRetargeting(session: NavSession, previous: Guidance, guidance: Gui
     return isPastRoute(guidance.deviation) ? session : restartPrompts(session);
   }
   return hasWithdrawnStep(session.voice, previous, guidance)
-    ? queueMessage(restartPrompts(session), 'routeChanged')
+    ? queueMessage(updateVoice(session, { needsIntroduction: true }), 'routeChanged')
     : session;
 }
 
@@ -50,11 +50,9 @@ export function applyRoute(
   const { vehicle, guidance: previous } = session;
   if (!vehicle) return session;
   const { reason, request, junction } = pending;
-  const guidance = createGuidance(
-    previous && junction ? joinRoutes(previous, junction, route) : route,
-    source,
-    vehicle,
-  );
+  const guidance = previous
+    ? replaceGuidance(previous, junction, { route, source }, vehicle)
+    : createGuidance(route, source, vehicle);
   const updated: NavSession = {
     ...session,
     guidance,

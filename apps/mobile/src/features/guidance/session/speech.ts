@@ -16,6 +16,7 @@ const DURATION_MS: Record<Announcement['kind'], number> = {
   status: 2_000,
   depart: 2_500,
   followRoute: 2_500,
+  then: 2_500,
   step: 4_000,
   approach: 4_000,
   onFoot: 5_000,
@@ -27,7 +28,7 @@ const MIN_UNINTERRUPTED_MS = 2_000;
 function getDeparture({ voice, vehicle, guidance }: GuidedSession): Announcement[] {
   const { route, steps } = guidance.guidedRoute;
   const [maneuver] = route.maneuvers;
-  const startsWithUTurn = steps[guidance.progress.stepIndex]?.maneuver.type === 'uTurn';
+  const startsWithUTurn = steps[0]?.maneuver.type === 'uTurn' && steps[0].distanceM === 0;
   if (!maneuver || !voice.needsIntroduction || isDriving(vehicle) || startsWithUTurn) return [];
   return [{ kind: 'depart', maneuver, bearingDeg: guidance.progress.segment.bearingDeg }];
 }

@@ -1,9 +1,10 @@
 import type { Route } from '@downwind/routing/route';
 
 import type { LocationSample } from '../../../services/LocationProvider';
-import type { RouteSource } from '../../routing';
+import type { RouteSource, SourcedRoute } from '../../routing';
 import { createDeviation, updateDeviation } from './deviation';
-import { createGuidedRoute } from './guidedRoute';
+import { createGuidedRoute, type RoutePoint } from './guidedRoute';
+import { joinRoutes, removeInitialRestriction } from './joinRoutes';
 import type { Guidance, NavSession } from './navSession';
 import { advanceProgress, createProgress } from './progress';
 import { isReliable, updateVehicle, type Vehicle } from './vehicle';
@@ -30,6 +31,24 @@ export function createGuidance(route: Route, source: RouteSource, vehicle: Vehic
   return isReliable(vehicle)
     ? trackVehicle(guidance, { ...vehicle, ...guidedRoute.start.point }, vehicle)
     : guidance;
+}
+
+/** `junction` is the point of the previous route from which `route` was requested, if any. */
+export function replaceGuidance(
+  previous: Guidance,
+  junction: RoutePoint | null,
+  { route, source }: SourcedRoute,
+  vehicle: Vehicle,
+): Guidance {
+  const isOnRestrictedWay =
+    previous.deviation.state !== 'offRoute' && (junction ?? previous.progress).segment.isRestricted;
+  const continuation = isOnRestrictedWay ? removeInitialRestriction(route) : route;
+  if (!junction) return createGuidance(continuation, source, vehicle);
+  // The vehicle keeps its matched point, since the latest fix can be an outlier.
+  return createGuidance(joinRoutes(previous, junction, continuation), source, {
+    ...vehicle,
+    ...previous.progress.point,
+  });
 }
 
 export function applySample(session: NavSession, sample: LocationSample): NavSession {

@@ -6,11 +6,15 @@ export interface Vehicle extends LocationSample {
   speedMs: number;
   /** The last direction of travel, which a standing vehicle keeps. Null until it has moved. */
   headingDeg: number | null;
+  /** The fix is farther from the previous one than their speeds explain: one is an outlier. */
+  hasJumped: boolean;
 }
 
 const MAX_RELIABLE_ACCURACY_M = 50;
 /** After this time without a fix, the position no longer says where the next turn is. */
 const MAX_CURRENT_AGE_MS = 10_000;
+const MAX_UNRELIABLE_RUN_MS = 60_000;
+const MAX_FIX_NOISE_M = 25;
 const MIN_COURSE_SPEED_MS = 0.8;
 const MIN_BEARING_DISTANCE_M = 10;
 const MIN_DRIVING_SPEED_MS = 2;
@@ -39,15 +43,31 @@ export function updateVehicle(previous: Vehicle | null, sample: LocationSample):
     previous &&
     isReliable(previous) &&
     !isReliable(sample) &&
-    isCurrent(previous, sample.timestampMs)
-  ) {
+    sample.timestampMs - previous.timestampMs <= MAX_UNRELIABLE_RUN_MS
+  )
     return previous;
-  }
   const displacement = previous && getDisplacement(previous, sample);
   const speedMs = sample.speedMs ?? displacement?.speedMs ?? 0;
   const courseDeg =
     speedMs >= MIN_COURSE_SPEED_MS ? (sample.courseDeg ?? displacement?.courseDeg) : null;
-  return { ...sample, speedMs, headingDeg: courseDeg ?? previous?.headingDeg ?? null };
+  // One fix without an altitude must not turn a balloon overhead into an arrival.
+  const altM = sample.altM ?? previous?.altM ?? null;
+  const hasJumped = previous !== null && isJump(previous, sample);
+  return {
+    ...sample,
+    altM,
+    speedMs,
+    hasJumped,
+    headingDeg: courseDeg ?? previous?.headingDeg ?? null,
+  };
+}
+
+function isJump(previous: Vehicle, sample: LocationSample): boolean {
+  const elapsedS = (sample.timestampMs - previous.timestampMs) / 1000;
+  return (
+    getDistanceM(previous, sample) >
+    elapsedS * Math.max(previous.speedMs, sample.speedMs ?? 0) + MAX_FIX_NOISE_M
+  );
 }
 
 /** For devices that report no speed or course. Null if the movement may be GPS noise. */
