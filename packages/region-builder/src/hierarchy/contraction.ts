@@ -1,15 +1,23 @@
+import { INFINITE_COST } from '@downwind/routing/format';
 import FlatQueue from 'flatqueue';
 
 import { createIndices } from '../numberList.js';
-import { ARC_SIZE, type ArcGraph, NEIGHBOR } from './arcGraph.js';
+import { ARC_SIZE, type ArcGraph, IN_COST, NEIGHBOR, OUT_COST } from './arcGraph.js';
 import { type Shortcut, ShortcutFinder } from './shortcutFinder.js';
 
-/** The highest degree that each sweep contracts. */
-const SWEEP_DEGREE_LIMITS = [2, 2, 2, 3, 2, 3, 2, 3, 3, 3, 3, 3, 3];
-const SWEEP_SETTLED_LIMIT = 8;
-const ESTIMATE_SETTLED_LIMIT = 20;
-const CORE_SETTLED_LIMIT = 100;
-const ARC_RATIO_WEIGHT = 4;
+/** The highest degree that each sweep contracts. They leave about 6% of a road network's nodes. */
+const SWEEP_DEGREE_LIMITS = [1, 1, 2, 2, 2, 2, 2, 3, 2, 2, 3, 2, 3, 3, 4, 3, 4, 3];
+
+/** How many nodes a witness search may settle. */
+const SWEEP_SETTLED_LIMIT = 20;
+const ESTIMATE_SETTLED_LIMIT = 5;
+const CORE_SETTLED_LIMIT = 200;
+
+/** The terms of a node's priority, relative to its level. */
+const ARC_RATIO_WEIGHT = 6;
+const DEGREE_WEIGHT = 0.5;
+/** A node whose priority rose by less than this is contracted without another turn in the queue. */
+const PRIORITY_TOLERANCE = 1;
 const PROGRESS_INTERVAL = 1024;
 
 /**
@@ -71,7 +79,7 @@ class Contraction {
     for (let node; (node = queue.pop()) !== undefined;) {
       const shortcuts = this.finder.findShortcuts(node, CORE_SETTLED_LIMIT);
       const priority = this.getPriority(node, shortcuts);
-      if (priority > (queue.peekValue() ?? Infinity)) {
+      if (priority > (queue.peekValue() ?? Infinity) + PRIORITY_TOLERANCE) {
         queue.push(node, priority);
         continue;
       }
@@ -83,8 +91,14 @@ class Contraction {
   }
 
   private getPriority(node: number, shortcuts: Shortcut[]): number {
-    const arcRatio = shortcuts.length / (2 * Math.max(1, this.graph.degrees[node]));
-    return this.levels[node] + ARC_RATIO_WEIGHT * arcRatio;
+    const graph = this.graph;
+    let removedCount = 0;
+    for (let arc = graph.getStart(node); arc < graph.getEnd(node); arc += ARC_SIZE) {
+      if (graph.arcs[arc + OUT_COST] < INFINITE_COST) removedCount++;
+      if (graph.arcs[arc + IN_COST] < INFINITE_COST) removedCount++;
+    }
+    const arcRatio = shortcuts.length / Math.max(1, removedCount);
+    return this.levels[node] + ARC_RATIO_WEIGHT * arcRatio + DEGREE_WEIGHT * graph.degrees[node];
   }
 
   private contractNode(node: number, shortcuts: Shortcut[]): void {

@@ -47,11 +47,10 @@ function writeSparseValues(writer: PbfWriter, values: number[]): void {
   writeDeltas(writer, entries);
 }
 
-/** The reader sums in 32 bits, so a difference may wrap around. */
 function writeDeltas(writer: PbfWriter, values: number[]): void {
   let previous = 0;
   for (const value of values) {
-    writer.writeSVarint((value - previous) | 0);
+    writer.writeSVarint(value - previous);
     previous = value;
   }
 }

@@ -1,7 +1,7 @@
 import type { PackageHeader, ProfileCosts } from './header.js';
 
 /** Costs are integers, so that the builder's and the reader's sums are identical. */
-export const COST_PER_SECOND = 10;
+export const COST_PER_SECOND = 5;
 
 /** Stands for "no path" in 32-bit arrays. The sum of two costs cannot overflow. */
 export const INFINITE_COST = 0x3fffffff;

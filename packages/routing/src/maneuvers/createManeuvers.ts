@@ -1,6 +1,6 @@
 import { getTurnAngleDeg } from '../geometry.js';
 import type { Maneuver } from '../route.js';
-import { getEdge, getOppositeEdge, type Link } from '../storage/links.js';
+import { getEdge, getLinkCount, getOppositeEdge, type Link } from '../storage/links.js';
 import type { RegionData } from '../storage/regionData.js';
 import { getInstructionText } from './instructionText.js';
 import { getJunction } from './junction.js';
@@ -88,7 +88,8 @@ function getJunctionAction(data: RegionData, approach: Link, exit: Link): Action
   if (toClass === 'ferry') {
     return fromClass === 'ferry' ? null : { type: 'ferry', direction: 'straight' };
   }
-  const action = getTurnAction(data.edges, getJunction(data, approach, exit));
+  const isJunction = getLinkCount(data, approach.headNode) > 2;
+  const action = isJunction ? getTurnAction(data.edges, getJunction(data, approach, exit)) : null;
   // A turn onto a track says so through its `wayKind`.
   if (action || toClass !== 'track' || fromClass === 'track') return action;
   return { type: 'trackBegins', direction: 'straight' };

@@ -1,7 +1,11 @@
 import FlatQueue from 'flatqueue';
 
 import { PAGE_MASK, PAGE_SHIFT } from '../format/layout.js';
-import { type HierarchySection, UNKNOWN_POTENTIAL } from '../storage/regionData.js';
+import {
+  type HierarchyPage,
+  type HierarchySection,
+  UNKNOWN_POTENTIAL,
+} from '../storage/regionData.js';
 import { getApproachCost, type Heuristic, type SearchProblem } from './searchProblem.js';
 
 /**
@@ -17,48 +21,68 @@ export class HierarchyHeuristic implements Heuristic {
   constructor({ profile, targets }: SearchProblem) {
     this.hierarchy = profile.hierarchy;
     for (const target of targets) {
-      this.lowerDownwardCost(target.tailNode, getApproachCost(profile, target));
+      const { downwardCosts } = this.hierarchy.getPage(target.tailNode >> PAGE_SHIFT);
+      const cost = getApproachCost(profile, target);
+      if (cost >= downwardCosts[target.tailNode & PAGE_MASK]) continue;
+      downwardCosts[target.tailNode & PAGE_MASK] = cost;
+      this.queue.push(target.tailNode, cost);
     }
-    this.searchBackward();
+    for (let cost; (cost = this.queue.peekValue()) !== undefined;) {
+      this.settleVertex(this.queue.pop() as number, cost);
+    }
   }
 
-  /** The recursion depth is at most the number of levels in the hierarchy. */
-  getPotential(vertex: number): number {
-    const page = this.hierarchy.getPage(vertex >> PAGE_SHIFT);
-    const index = vertex & PAGE_MASK;
-    const knownPotential = page.potentials[index];
-    if (knownPotential !== UNKNOWN_POTENTIAL) return knownPotential;
+  getPotential(node: number): number {
+    const page = this.hierarchy.getPage(node >> PAGE_SHIFT);
+    const potential = page.potentials[node & PAGE_MASK];
+    return potential === UNKNOWN_POTENTIAL ? this.computePotential(page, node) : potential;
+  }
 
+  /**
+   * The recursion depth is at most the number of levels in the hierarchy. Here and below, an arc
+   * within the page needs no call, which matters without a JIT.
+   */
+  private computePotential(page: HierarchyPage, vertex: number): number {
     const { arcStarts, upperVertices, upCosts } = page;
+    const index = vertex & PAGE_MASK;
+    const pageIndex = vertex >> PAGE_SHIFT;
     let potential = page.downwardCosts[index];
     for (let arc = arcStarts[index], end = arcStarts[index + 1]; arc < end; arc++) {
-      if (upCosts[arc] >= potential) continue;
-      const cost = upCosts[arc] + this.getPotential(upperVertices[arc]);
-      if (cost < potential) potential = cost;
+      const upCost = upCosts[arc];
+      if (upCost >= potential) continue;
+      const upper = upperVertices[arc];
+      const upperPageIndex = upper >> PAGE_SHIFT;
+      const upperPage =
+        upperPageIndex === pageIndex ? page : this.hierarchy.getPage(upperPageIndex);
+      let upperPotential = upperPage.potentials[upper & PAGE_MASK];
+      if (upperPotential === UNKNOWN_POTENTIAL) {
+        upperPotential = this.computePotential(upperPage, upper);
+      }
+      if (upCost + upperPotential < potential) potential = upCost + upperPotential;
     }
     page.potentials[index] = potential;
     return potential;
   }
 
-  private searchBackward(): void {
-    const queue = this.queue;
-    for (let cost; (cost = queue.peekValue()) !== undefined;) {
-      const vertex = queue.pop() as number;
-      const { arcStarts, upperVertices, downCosts, downwardCosts } = this.hierarchy.getPage(
-        vertex >> PAGE_SHIFT,
-      );
-      const index = vertex & PAGE_MASK;
-      if (cost > downwardCosts[index]) continue;
-      for (let arc = arcStarts[index], end = arcStarts[index + 1]; arc < end; arc++) {
-        this.lowerDownwardCost(upperVertices[arc], cost + downCosts[arc]);
-      }
+  /** One step of Dijkstra's algorithm, backward over the downward arcs. */
+  private settleVertex(vertex: number, cost: number): void {
+    const index = vertex & PAGE_MASK;
+    const pageIndex = vertex >> PAGE_SHIFT;
+    const page = this.hierarchy.getPage(pageIndex);
+    if (cost > page.downwardCosts[index]) return;
+    const { arcStarts, upperVertices, upCosts, downCosts } = page;
+    for (let arc = arcStarts[index], end = arcStarts[index + 1]; arc < end; arc++) {
+      const upper = upperVertices[arc];
+      const upperPageIndex = upper >> PAGE_SHIFT;
+      const upperPage =
+        upperPageIndex === pageIndex ? page : this.hierarchy.getPage(upperPageIndex);
+      const knownCost = upperPage.downwardCosts[upper & PAGE_MASK];
+      // Stalling: a cheaper path over an upper vertex shows that no shortest path descends here.
+      if (knownCost + upCosts[arc] < cost) return;
+      const upperCost = cost + downCosts[arc];
+      if (upperCost >= knownCost) continue;
+      upperPage.downwardCosts[upper & PAGE_MASK] = upperCost;
+      this.queue.push(upper, upperCost);
     }
-  }
-
-  private lowerDownwardCost(vertex: number, cost: number): void {
-    const { downwardCosts } = this.hierarchy.getPage(vertex >> PAGE_SHIFT);
-    if (cost >= downwardCosts[vertex & PAGE_MASK]) return;
-    downwardCosts[vertex & PAGE_MASK] = cost;
-    this.queue.push(vertex, cost);
   }
 }

@@ -54,6 +54,8 @@ export function planPath(data: RegionData, request: RouteRequest, searchPath: Pa
 
   // The nearest targets can belong to another main network, such as an island's.
   if (!path && blocks.size === 0) {
+    // A new epoch clears the search state of each page when it is next requested, so the origins
+    // must be found again too.
     data.cache.startEpoch();
     const allTargets = findTargets(data, profile, request, ALL_TARGETS);
     const freshOrigins = findOrigins(data, profile, request.from);

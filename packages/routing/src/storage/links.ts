@@ -46,6 +46,11 @@ export function getLink({ header }: RegionData, page: LinkPage, index: number): 
   };
 }
 
+export function getLinkCount({ links }: RegionData, node: number): number {
+  const { linkStarts } = links.getPage(node >> PAGE_SHIFT);
+  return linkStarts[(node & PAGE_MASK) + 1] - linkStarts[node & PAGE_MASK];
+}
+
 /** The links that leave `node`, without the copies for via-way restrictions. */
 export function getNodeLinks(data: RegionData, node: number): Link[] {
   const page = data.links.getPage(node >> PAGE_SHIFT);

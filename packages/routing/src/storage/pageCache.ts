@@ -18,7 +18,7 @@ export interface PageType<Schema, Page> {
 }
 
 /** Estimated heap size of a typed array without its elements. */
-const COLUMN_OVERHEAD_BYTES = 160;
+const COLUMN_OVERHEAD_BYTES = 112;
 /** Evicting below the limit makes the sort in `trim` rare. */
 const FILL_RATIO_AFTER_TRIM = 0.75;
 
