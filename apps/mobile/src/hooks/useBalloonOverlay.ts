@@ -8,7 +8,7 @@ import { useTimeSelector } from './useTimeMs';
 
 const EMPTY_TRAIL: readonly PositionFix[] = [];
 
-interface BalloonOverlay {
+export interface BalloonOverlay {
   balloon: (LatLon & { status: 'live' | 'stale' | 'landed' }) | null;
   trail: readonly LatLon[];
   drift: DriftEstimate | null;

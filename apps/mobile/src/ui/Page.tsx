@@ -2,18 +2,21 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** On a lower screen, a pinned footer would leave no room for the content. */
+const MIN_PINNED_FOOTER_FRAME_HEIGHT = 500;
 
 interface PageProps {
   title?: string;
   /** Shows the back button. A page without one has a large title. */
   onBack?: () => void;
   headerAction?: ReactNode;
-  /** Actions at the bottom of the screen, or after the content when that scrolls. */
+  /** Actions that stay in view at the bottom; in landscape they follow the content. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -24,6 +27,9 @@ export function Page({ title, onBack, headerAction, footer, children }: PageProp
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  const bottomPadding = { paddingBottom: insets.bottom + spacing.lg };
+  const canPinFooter = useSafeAreaFrame().height >= MIN_PINNED_FOOTER_FRAME_HEIGHT;
+  const isFooterPinned = footer !== undefined && canPinFooter;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -42,15 +48,16 @@ export function Page({ title, onBack, headerAction, footer, children }: PageProp
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.column,
-          styles.content,
-          { paddingBottom: insets.bottom + spacing.lg },
-        ]}
+        contentContainerStyle={[styles.column, styles.content, !isFooterPinned && bottomPadding]}
       >
         {children}
-        {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+        {footer !== undefined && !isFooterPinned && <View style={styles.footer}>{footer}</View>}
       </ScrollView>
+      {isFooterPinned && (
+        <View style={[styles.column, styles.footer, styles.pinnedFooter, bottomPadding]}>
+          {footer}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -71,5 +78,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md },
+  pinnedFooter: { paddingTop: spacing.md },
   footer: { marginTop: 'auto', gap: spacing.md },
 });

@@ -15,6 +15,7 @@ import {
   useOwnLocation,
   useServices,
   useWatchedShare,
+  type BalloonOverlay,
 } from '../../hooks';
 import { useLocationIntent } from '../../navigation/useLocationIntent';
 import { Button, IconButton, MapHeader, MapPage, Text } from '../../ui';
@@ -32,12 +33,18 @@ import { useRoutePreview } from './useRoutePreview';
 
 /** On a lower screen, the tiles move below "Go to balloon" so that it stays in view. */
 const MIN_FULL_SHEET_FRAME_HEIGHT = 640;
+/** Shows about five minutes of drift on each side of the balloon. */
+const OVERVIEW_ZOOM = 12;
 
-function getOverviewCamera(candidates: (LatLon | null | undefined)[]): CameraTarget | null {
-  const points = candidates.filter((point) => point !== null && point !== undefined);
-  const [firstPoint] = points;
-  if (!firstPoint) return null;
-  return points.length === 1 ? { mode: 'center', point: firstPoint } : { mode: 'fit', points };
+function getOverviewCamera(
+  { balloon, drift }: BalloonOverlay,
+  ownPosition: LatLon | null,
+): CameraTarget | null {
+  if (balloon && ownPosition) {
+    return { mode: 'fit', points: [balloon, ownPosition, drift?.in5Minutes ?? balloon] };
+  }
+  const point = balloon ?? ownPosition;
+  return point && { mode: 'center', point, zoom: OVERVIEW_ZOOM };
 }
 
 interface BalloonMapProps {
@@ -61,7 +68,7 @@ export function BalloonMap({ share, onBack }: BalloonMapProps): ReactElement {
   const preview = useRoutePreview(ownPosition, fix, profile);
   const { isFollowing, suspendFollowing, resumeFollowing } = useCameraFollow();
   const runLocationIntent = useLocationIntent();
-  const camera = getOverviewCamera([overlay.balloon, overlay.drift?.in5Minutes, ownPosition]);
+  const camera = getOverviewCamera(overlay, ownPosition);
   const isCompact = useSafeAreaFrame().height < MIN_FULL_SHEET_FRAME_HEIGHT;
   const tiles = fix ? <BalloonTiles fix={fix} ownPosition={ownPosition} /> : undefined;
 
