@@ -4,3 +4,4 @@
 export const MAX_BODY_BYTES = 8_192;
 export const MAX_SOCKET_MESSAGE_BYTES = 1_024;
 export const MAX_ROOMS_PER_SOCKET = 32;
+export const MAX_PENDING_JOINS_PER_SOCKET = 64;

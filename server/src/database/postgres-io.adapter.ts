@@ -5,7 +5,6 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import type { Server, ServerOptions } from 'socket.io';
 import { logError } from '../common/error-log.js';
-import { MAX_ROOMS_PER_SOCKET } from '../common/limits.js';
 import { POOL_OPTIONS } from './pool-options.js';
 
 const POOL_SIZE = 4;
@@ -48,8 +47,7 @@ export class PostgresIoAdapter extends IoAdapter {
     app: INestApplication,
     private readonly pool: pg.Pool,
   ) {
-    // One socket occupies at most one database connection, and is closed if it floods the queue.
-    super(app, { maxConcurrentMessages: 1, maxWaitingMessages: 2 * MAX_ROOMS_PER_SOCKET });
+    super(app);
   }
 
   override createIOServer(port: number | undefined, options?: Partial<ServerOptions>): Server {

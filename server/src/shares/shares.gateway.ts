@@ -1,17 +1,14 @@
 import type { BeforeApplicationShutdown } from '@nestjs/common';
-import {
-  ConnectedSocket,
-  MessageBody,
-  type OnGatewayInit,
-  SubscribeMessage,
-  WebSocketGateway,
-  WebSocketServer,
-} from '@nestjs/websockets';
+import { type OnGatewayInit, WebSocketGateway, WebSocketServer } from '@nestjs/websockets';
 import { Subject } from 'rxjs';
-import type { Server, Socket } from 'socket.io';
+import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import { toApiError } from '../common/api-error.filter.js';
 import type { ApiErrorCode } from '../common/api-error.js';
-import { MAX_ROOMS_PER_SOCKET, MAX_SOCKET_MESSAGE_BYTES } from '../common/limits.js';
+import {
+  MAX_PENDING_JOINS_PER_SOCKET,
+  MAX_ROOMS_PER_SOCKET,
+  MAX_SOCKET_MESSAGE_BYTES,
+} from '../common/limits.js';
 import { batchFixes } from './batch-fixes.js';
 import { type PositionFix, shareIdSchema, type ShareSnapshot } from './shares.dto.js';
 import { SharesService } from './shares.service.js';
@@ -34,12 +31,14 @@ interface InstanceEvents {
 })
 export class SharesGateway implements OnGatewayInit, BeforeApplicationShutdown {
   @WebSocketServer()
-  private readonly server!: Server<object, ViewerEvents, InstanceEvents>;
+  private readonly server!: Server<DefaultEventsMap, ViewerEvents, InstanceEvents>;
   private readonly shutdown = new Subject<void>();
 
   constructor(private readonly sharesService: SharesService) {}
 
   afterInit(): void {
+    this.server.on('connection', (socket) => this.listenToViewer(socket));
+
     const { savedFixes } = this.sharesService;
     // A cluster-wide broadcast would cost one NOTIFY per fix, and hold back this instance's viewers
     // until PostgreSQL has answered it. They are served at once, and other instances in batches.
@@ -55,11 +54,34 @@ export class SharesGateway implements OnGatewayInit, BeforeApplicationShutdown {
     this.shutdown.next();
   }
 
-  /** The return value is the acknowledgement. */
-  @SubscribeMessage('join')
-  async joinShare(
-    @ConnectedSocket() socket: Socket,
-    @MessageBody() message: unknown,
+  /** Shares that have a viewer on this instance. */
+  getWatchedShareIds(): string[] {
+    return [...this.server.sockets.adapter.rooms.keys()]
+      .filter((room) => room.startsWith(ROOM_PREFIX))
+      .map((room) => room.slice(ROOM_PREFIX.length));
+  }
+
+  /** Plain listeners: `@SubscribeMessage` keeps about 20 KB of RxJS operators for each socket. */
+  private listenToViewer(socket: Socket): void {
+    let pendingJoinCount = 0;
+    socket.on('join', async (message: unknown, acknowledge: unknown) => {
+      if (pendingJoinCount >= MAX_PENDING_JOINS_PER_SOCKET) {
+        socket.disconnect(true);
+        return;
+      }
+      pendingJoinCount++;
+      const acknowledgement = await this.joinShare(socket, message);
+      pendingJoinCount--;
+      if (typeof acknowledge === 'function') acknowledge(acknowledgement);
+    });
+    socket.on('leave', async (shareId: unknown) => {
+      if (typeof shareId === 'string') await socket.leave(ROOM_PREFIX + shareId);
+    });
+  }
+
+  private async joinShare(
+    socket: Socket,
+    message: unknown,
   ): Promise<ShareSnapshot | { code: ApiErrorCode }> {
     const { data: shareId } = shareIdSchema.safeParse(message);
     if (!shareId) return { code: 'share_not_found' };
@@ -79,21 +101,6 @@ export class SharesGateway implements OnGatewayInit, BeforeApplicationShutdown {
       if (code === 'share_not_found') await socket.leave(room);
       return { code };
     }
-  }
-
-  @SubscribeMessage('leave')
-  async leaveShare(
-    @ConnectedSocket() socket: Socket,
-    @MessageBody() shareId: unknown,
-  ): Promise<void> {
-    if (typeof shareId === 'string') await socket.leave(ROOM_PREFIX + shareId);
-  }
-
-  /** Shares that have a viewer on this instance. */
-  getWatchedShareIds(): string[] {
-    return [...this.server.sockets.adapter.rooms.keys()]
-      .filter((room) => room.startsWith(ROOM_PREFIX))
-      .map((room) => room.slice(ROOM_PREFIX.length));
   }
 
   private emitFix(fix: PositionFix): void {
