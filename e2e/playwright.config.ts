@@ -12,6 +12,7 @@ export default defineConfig({
   use: { ...BROWSER_OPTIONS, actionTimeout: 30_000 },
   projects: [
     { name: 'viewer', testDir: 'viewer' },
+    { name: 'clipping-check', testDir: 'screenshots' },
     { name: 'preview-build', testDir: 'preview', testMatch: '*.setup.ts' },
     { name: 'preview', testDir: 'preview', dependencies: ['preview-build'], timeout: 300_000 },
   ],

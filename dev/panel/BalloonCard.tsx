@@ -8,6 +8,7 @@ import { usePhoneState, useSimulator } from './PhoneContext';
 
 const MOVE_DISTANCE_M = 300;
 const NORTH_DEG = 0;
+const FINAL_DESCENT_PROGRESS = 0.99;
 
 function describeBalloon(balloon: BalloonState | null): string {
   if (!balloon) return 'Not sharing';
@@ -44,14 +45,19 @@ export function BalloonCard(): ReactElement {
               label={`Move ${MOVE_DISTANCE_M} m`}
               onClick={() => simulator.moveBalloon(MOVE_DISTANCE_M, NORTH_DEG)}
             />
-            <Action label="Fly again" onClick={launchBalloon} />
+            <Action
+              label="Skip to landing"
+              isDisabled={balloon.isLanded}
+              onClick={() => simulator.launchBalloon({ area, progress: FINAL_DESCENT_PROGRESS })}
+            />
           </div>
           <div className="actions">
             <Action
               label="Open its text message"
               onClick={() => simulator.openUrl(balloon.textMessageLink)}
             />
-            <Action label="End its share" onClick={simulator.stopBalloon} />
+            <Action label="Fly again" onClick={launchBalloon} />
+            <Action label="Stop" onClick={simulator.stopBalloon} />
           </div>
           <Toggle
             label="Pilot has signal"

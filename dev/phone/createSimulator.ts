@@ -46,20 +46,26 @@ export function createSimulator(
   async function runFor(durationS: number): Promise<void> {
     clearTimeout(fastForwardTimer);
     store.setState({ isFastForwarding: true });
-    for (let second = 0; second < durationS; second++) await advanceTime(SAMPLE_INTERVAL_MS);
-    await network.waitForIdle();
-    fastForwardTimer = setTimeout(
-      () => store.setState({ isFastForwarding: false }),
-      FAST_FORWARD_LINGER_MS,
-    );
+    try {
+      for (let second = 0; second < durationS; second++) await advanceTime(SAMPLE_INTERVAL_MS);
+      await network.waitForIdle();
+    } finally {
+      fastForwardTimer = setTimeout(
+        () => store.setState({ isFastForwarding: false }),
+        FAST_FORWARD_LINGER_MS,
+      );
+    }
+  }
+
+  async function simulateRealSecond(timeScale: number): Promise<void> {
+    if (timeScale >= 1) await advanceTime(0);
+    if (timeScale > 1) await runFor(timeScale - 1);
   }
 
   async function runInRealTime(): Promise<never> {
     for (;;) {
-      const intervalMs = SAMPLE_INTERVAL_MS / Math.max(1, getTimeScale());
-      await new Promise((resolve) => setTimeout(resolve, intervalMs));
-      if (getTimeScale() === 0) continue;
-      await advanceTime(Math.round(SAMPLE_INTERVAL_MS - intervalMs)).catch(logError);
+      await new Promise((resolve) => setTimeout(resolve, SAMPLE_INTERVAL_MS));
+      await simulateRealSecond(getTimeScale()).catch(logError);
     }
   }
 

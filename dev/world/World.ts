@@ -40,12 +40,9 @@ export class World {
   private async applyCommand(command: WorldCommand): Promise<void> {
     switch (command.type) {
       case 'getState':
-        // A restart of the relay resets its clock.
-        this.clockOffsetMs = await this.relay.advanceClock(0);
-        return;
+        return this.advanceClock(0);
       case 'advanceClock':
-        this.clockOffsetMs = await this.relay.advanceClock(command.durationMs);
-        return;
+        return this.advanceClock(command.durationMs);
       case 'launchBalloon':
         return this.launchBalloon(command.plan, command.settings);
       case 'updateBalloon':
@@ -63,6 +60,13 @@ export class World {
         await this.pilot?.stopSharing();
         this.pilot = null;
     }
+  }
+
+  private async advanceClock(durationMs: number): Promise<void> {
+    const relayOffsetMs = await this.relay.advanceClock(durationMs);
+    // A restart of the relay resets its clock, and simulated time must not run backward.
+    const lostMs = this.clockOffsetMs + durationMs - relayOffsetMs;
+    this.clockOffsetMs = lostMs > 0 ? await this.relay.advanceClock(lostMs) : relayOffsetMs;
   }
 
   /** A running share keeps its link. */

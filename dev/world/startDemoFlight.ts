@@ -1,3 +1,4 @@
+import { findNearestArea } from '../simulation/areas';
 import type { World } from './World';
 
 const UPDATE_INTERVAL_MS = 1_000;
@@ -10,10 +11,11 @@ export async function startDemoFlight(world: World): Promise<string | undefined>
   let hasFailed = false;
 
   async function updateFlight(): Promise<void> {
-    const { balloon } = await world.execute({ type: 'getState' });
+    const { balloon, areas } = await world.execute({ type: 'getState' });
     if (!balloon?.isLanded) lastAirborneMs = Date.now();
-    if (Date.now() - lastAirborneMs > GROUND_TIME_MS) {
-      await world.execute({ type: 'launchBalloon', plan: { progress: 0 }, settings: {} });
+    if (balloon && Date.now() - lastAirborneMs > GROUND_TIME_MS) {
+      const area = findNearestArea(areas, balloon.position);
+      await world.execute({ type: 'launchBalloon', plan: { area, progress: 0 }, settings: {} });
     }
     hasFailed = false;
   }

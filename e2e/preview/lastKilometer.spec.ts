@@ -11,7 +11,7 @@ test('a crew without signal reaches a balloon that landed without signal', async
   secondPhone: pilot,
 }) => {
   await test.step('the balloon loses signal at 100 m and lands', async () => {
-    await pilot.simulator.fly({ progress: 0.92 });
+    await pilot.simulator.fly({ progress: 0.88 });
     await sharePosition(pilot);
     await pilot.runUntil(({ flight }) => flight!.heightM <= SIGNAL_LOSS_HEIGHT_M);
     await pilot.simulator.updatePhone({ isAirplaneMode: true });

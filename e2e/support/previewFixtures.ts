@@ -79,11 +79,7 @@ export const test = relayTest.extend<TestFixtures, WorkerFixtures>({
   ],
   world: [
     async ({ relay, regions, previewServer }, use) => {
-      async function advanceClock(durationMs: number) {
-        await relay.advanceClock(durationMs);
-        return relay.getTimeMs() - Date.now();
-      }
-      const world = new World({ url: relay.url, advanceClock }, regions.areas);
+      const world = new World(relay, regions.areas);
       previewServer.on('request', createPreviewApp(world, regions, createPageHandler()));
       await use(world);
     },

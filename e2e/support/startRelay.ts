@@ -4,6 +4,7 @@ import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { fileURLToPath } from 'node:url';
 import { createRelayClient, type RelayClient, systemClock } from '@downwind/core';
+import { advanceRelayClock } from '../../dev/stack/relayClock';
 import { createTemporaryDatabase } from '../../server/dev/databases';
 
 const ENTRY_PATH = fileURLToPath(new URL('../../server/build/dev/main.js', import.meta.url));
@@ -23,7 +24,8 @@ export interface Relay {
   url: string;
   client: RelayClient;
   getTimeMs(): number;
-  advanceClock(advanceMs: number): Promise<void>;
+  /** Resolves with the clock's offset from real time. */
+  advanceClock(advanceMs: number): Promise<number>;
   /** Stops the process and drops its database. */
   stop(): Promise<void>;
 }
@@ -57,10 +59,8 @@ export async function startRelay(environment: Record<string, string> = {}): Prom
     client: createRelayClient({ baseUrl: url, fetch, clock: systemClock }),
     getTimeMs: () => Date.now() + clockOffsetMs,
     async advanceClock(advanceMs) {
-      const body = JSON.stringify({ advanceMs });
-      const response = await fetch(`${url}/dev/clock`, { method: 'POST', body });
-      if (!response.ok) throw new Error(`POST /dev/clock answered ${response.status}`);
-      clockOffsetMs += advanceMs;
+      clockOffsetMs = await advanceRelayClock(url, advanceMs);
+      return clockOffsetMs;
     },
     stop,
   };
