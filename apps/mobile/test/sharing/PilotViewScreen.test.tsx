@@ -90,6 +90,15 @@ describe('map', () => {
     expect(map.getLine('drift')).toEqual([]);
   });
 
+  it.each([
+    [0, 13],
+    [2.5, 12.5],
+    [10, 11.5],
+  ])('at %d m/s has zoom %d', async (speedMs, expectedZoom) => {
+    const { map } = await renderInFlight({ speedMs });
+    expect(map.props.camera?.zoom).toBeCloseTo(expectedZoom);
+  });
+
   it('stops following after a pan, until the pilot recenters', async () => {
     const { map } = await renderInFlight({ speedMs: 0 });
     await perform(() => map.simulateUserPan());

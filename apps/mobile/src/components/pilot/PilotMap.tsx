@@ -11,8 +11,10 @@ import type { CameraFollow } from '../map/useCameraFollow';
 import { GpsSearch } from './GpsSearch';
 import { useSharingState } from './useSharingState';
 
-/** Shows ten minutes of drift at a typical 15 km/h. */
-const ZOOM = 11.5;
+const MAX_ZOOM = 13;
+const MIN_ZOOM = 11.5;
+/** Ten minutes of drift at this speed fit on a phone at `MIN_ZOOM`. */
+const MIN_ZOOM_SPEED_MS = 5;
 const LOOK_AHEAD_S = 120;
 const MAX_LOOK_AHEAD_M = 600;
 
@@ -25,6 +27,13 @@ interface PilotMapProps {
 /** Leaves more of the map ahead of the balloon than behind it. */
 function getPointAhead({ origin, courseDeg, speedMs }: DriftEstimate): LatLon {
   return getDestination(origin, courseDeg, Math.min(MAX_LOOK_AHEAD_M, speedMs * LOOK_AHEAD_S));
+}
+
+/** Zooms out as the balloon speeds up, which keeps the drift line the same length on screen. */
+function getZoom(drift: DriftEstimate | null): number {
+  if (!drift) return MAX_ZOOM;
+  const zoom = MIN_ZOOM + Math.log2(MIN_ZOOM_SPEED_MS / drift.speedMs);
+  return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
 }
 
 export function PilotMap({ share, padding, cameraFollow }: PilotMapProps): ReactElement {
@@ -45,7 +54,9 @@ export function PilotMap({ share, padding, cameraFollow }: PilotMapProps): React
       balloon={{ ...point, status: share.isLanded ? 'landed' : flyingStatus }}
       flightPath={state.flight.displayPath}
       drift={drift}
-      camera={cameraFollow.isFollowing ? { mode: 'center', point: center, zoom: ZOOM } : null}
+      camera={
+        cameraFollow.isFollowing ? { mode: 'center', point: center, zoom: getZoom(drift) } : null
+      }
       padding={padding}
       onUserPan={cameraFollow.suspendFollowing}
     />
