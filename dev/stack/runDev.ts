@@ -15,7 +15,7 @@ import { checkPrerequisites } from './checkPrerequisites';
 import { createPreviewApp } from './createPreviewApp';
 import { runExpo, servePreview } from './expo';
 import { APP_DIRECTORY, PORTS, REPOSITORY_DIRECTORY } from './paths';
-import { prepareRegions } from './prepareRegions';
+import { prepareRegions, type PreviewRegions } from './prepareRegions';
 import { advanceRelayClock } from './relayClock';
 
 const SERVER_URL = `http://localhost:${PORTS.server}`;
@@ -50,11 +50,25 @@ function waitForResponse(url: string): Promise<Response> {
 }
 
 /** Metro builds a bundle on its first request. It prints a bundling error itself. */
-async function buildPreviewBundle(metroUrl: string): Promise<void> {
-  const html = await (await waitForResponse(metroUrl)).text();
-  for (const [, path] of html.matchAll(/<script src="(.+?)"/g)) {
-    await (await fetch(metroUrl + path)).arrayBuffer();
+async function requestScripts(pageResponse: Response): Promise<void> {
+  for (const [, path] of (await pageResponse.text()).matchAll(/<script src="(.+?)"/g)) {
+    await (await fetch(new URL(path, pageResponse.url))).arrayBuffer();
   }
+}
+
+async function startServer(osmFilePath: string | undefined): Promise<PreviewRegions> {
+  await runNpm(['run', 'build', '--workspace', 'apps/viewer', '--', '--logLevel', 'error']);
+  const regions = prepareRegions(osmFilePath);
+  exitWhenEnded(
+    'The server',
+    runNpm(['run', 'dev', '--prefix', 'server'], {
+      ...regions.serverEnvironment,
+      PORT: `${PORTS.server}`,
+      VIEWER_STYLE_URL: `${PREVIEW_URL}${BASE_MAP_PATH}/style.json`,
+    }),
+  );
+  await waitForResponse(`${SERVER_URL}/health`);
+  return regions;
 }
 
 async function runDev(): Promise<void> {
@@ -65,20 +79,8 @@ async function runDev(): Promise<void> {
   const metroPort = await getPort();
   const metroUrl = `http://localhost:${metroPort}`;
   exitWhenEnded('Metro for the preview', servePreview(metroPort));
-  const [, regions] = await Promise.all([
-    runNpm(['run', 'build', '--workspace', 'apps/viewer', '--', '--logLevel', 'error']),
-    prepareRegions(osmFilePath),
-  ]);
-
-  exitWhenEnded(
-    'The server',
-    runNpm(['run', 'dev', '--prefix', 'server'], {
-      ...regions.serverEnvironment,
-      PORT: `${PORTS.server}`,
-      VIEWER_STYLE_URL: `${PREVIEW_URL}${BASE_MAP_PATH}/style.json`,
-    }),
-  );
-  await Promise.all([waitForResponse(`${SERVER_URL}/health`), buildPreviewBundle(metroUrl)]);
+  const pageResponse = await waitForResponse(metroUrl);
+  const [regions] = await Promise.all([startServer(osmFilePath), requestScripts(pageResponse)]);
 
   const lanAddress = (await internalIpV4()) ?? 'localhost';
   exitWhenEnded(
