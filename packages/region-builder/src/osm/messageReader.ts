@@ -2,8 +2,14 @@ import { PbfReader } from 'pbf';
 
 const textDecoder = new TextDecoder();
 
-/** A protobuf reader that rejects a length prefix that points past the end of its buffer. */
+/** A protobuf reader that rejects a field that runs past the end of its message. */
 export class MessageReader extends PbfReader {
+  override nextField(end = this.length): number {
+    const field = super.nextField(end);
+    if (this.pos > end) throw new Error(`field ends at byte ${this.pos}, after its message`);
+    return field;
+  }
+
   /** Reads a length prefix and returns the position at which the field ends. */
   readEndPosition(): number {
     const endPosition = this.readVarint() + this.pos;

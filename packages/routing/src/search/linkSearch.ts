@@ -30,14 +30,16 @@ interface Label {
 /** A* over links rather than nodes, so that a turn can have a cost or be forbidden. */
 export class LinkSearch {
   private readonly queue = new FlatQueue<Label>();
-  private readonly targetsByDirectedEdge = new Map<number, Target>();
+  private readonly targetsByDirectedEdge = new Map<number, Target[]>();
 
   constructor(
     private readonly problem: SearchProblem,
     private readonly heuristic: Heuristic,
   ) {
     for (const target of problem.targets) {
-      this.targetsByDirectedEdge.set(target.link.directedEdge, target);
+      const { directedEdge } = target.link;
+      const otherTargets = this.targetsByDirectedEdge.get(directedEdge) ?? [];
+      this.targetsByDirectedEdge.set(directedEdge, [...otherTargets, target]);
     }
   }
 
@@ -58,9 +60,9 @@ export class LinkSearch {
     const { profile, blocks } = this.problem;
     const { link, fraction } = origin;
     const { page, index, directedEdge } = link;
-    const target = this.targetsByDirectedEdge.get(directedEdge);
-    const isTargetAhead = target !== undefined && target.fraction >= fraction;
-    if (isTargetAhead && !isBlocked(blocks, directedEdge, fraction, target.fraction)) {
+    for (const target of this.targetsByDirectedEdge.get(directedEdge) ?? []) {
+      if (target.fraction < fraction) continue;
+      if (isBlocked(blocks, directedEdge, fraction, target.fraction)) continue;
       const travelCost = getPartialCost(profile, link, target.fraction - fraction);
       const cost = origin.cost + travelCost + target.cost;
       this.queue.push({ page, index, cost, origin, parent: null, target }, cost);
@@ -92,8 +94,8 @@ export class LinkSearch {
           ? getUTurnCost(end - start)
           : getTurnCost(end - start, bearings[backIndex], bearings[index]);
       const entryCost = label.cost + turnCost;
-      const target = this.targetsByDirectedEdge.get(directedEdge);
-      if (target !== undefined) this.relaxTarget(target, entryCost, label);
+      const targets = this.targetsByDirectedEdge.get(directedEdge);
+      if (targets) for (const target of targets) this.relaxTarget(target, entryCost, label);
       if (blocks.size > 0 && isBlocked(blocks, directedEdge, 0, 1)) continue;
       const linkCost = getLinkCost(profile, lengthsM[index], wayTypes[index], endTypes[index]);
       this.relaxLink(page, index, entryCost + linkCost, label.origin, label);

@@ -1,7 +1,14 @@
 import { COST_PER_SECOND } from '../format/costs.js';
 import type { WayType } from '../format/header.js';
 import type { ProfileData, RegionData } from '../storage/regionData.js';
-import { getBoxAround, type LocalPlane, projectCenter, type Projection } from './localPlane.js';
+import {
+  getBoxAround,
+  getSeparationM,
+  type LocalPlane,
+  type PlanePoint,
+  projectCenter,
+  type Projection,
+} from './localPlane.js';
 import { crossesObstacle, findObstacles } from './obstacles.js';
 
 /** A position on an edge at which a route could start or end. */
@@ -40,11 +47,16 @@ export const LAST_RESORT_PENALTY_M = MAX_SNAP_DISTANCE_M;
 
 /** The crew carries a basket, so 100 m on foot weigh as much as a detour of about 5 km. */
 const OFF_NETWORK_COST_PER_M = 4 * COST_PER_SECOND;
+const ACCESS_POINT_RADIUS_M = 100;
 const INITIAL_RADIUS_M = 120;
 const RADIUS_GROWTH_FACTOR = 2;
 
 export function getOffNetworkCost(candidate: Candidate): number {
   return Math.round(candidate.scoreM * OFF_NETWORK_COST_PER_M);
+}
+
+export function isSameAccessPoint(first: PlanePoint, second: PlanePoint): boolean {
+  return getSeparationM(first, second) < ACCESS_POINT_RADIUS_M;
 }
 
 /** Whether a vehicle may stop on the way and the crew can leave it on foot. */
@@ -75,8 +87,7 @@ function selectWithinRadius(
   radiusM: number,
 ): Selection {
   const candidates = scoreEdges(data, profile, query, radiusM);
-  const needsObstacles = candidates.length > 0;
-  const obstacles = needsObstacles ? findObstacles(data.lines, query.plane, radiusM) : [];
+  const obstacles = candidates.length > 0 ? findObstacles(data.lines, query.plane, radiusM) : [];
   const obstructedCandidates: Candidate[] = [];
   const selection = selectBest(query, candidates, (candidate) => {
     const { projection } = candidate;
@@ -103,12 +114,12 @@ function scoreEdges(
   data.edges.visitPolylines(getBoxAround(query.plane, radiusM), (page, index, edge) => {
     const wayType = page.types[index];
     if (costsPerM[wayType] === Infinity) return;
-    const projection = projectCenter(query.plane, page, index, radiusM);
-    if (!projection) return;
-    const penaltyM = query.getPenaltyM(edge, data.header.wayTypes[wayType], projection);
-    if (penaltyM === Infinity) return;
     const isConnected = (page.connectivity[index] & query.connectivityBit) !== 0;
-    candidates.push({ edge, projection, scoreM: projection.distanceM + penaltyM, isConnected });
+    for (const projection of projectCenter(query.plane, page, index, radiusM)) {
+      const penaltyM = query.getPenaltyM(edge, data.header.wayTypes[wayType], projection);
+      const scoreM = projection.distanceM + penaltyM;
+      if (scoreM < Infinity) candidates.push({ edge, projection, scoreM, isConnected });
+    }
   });
   return candidates.sort(
     (first, second) => first.scoreM - second.scoreM || first.edge - second.edge,
@@ -121,11 +132,16 @@ function selectBest(
   isAccepted: (candidate: Candidate) => boolean,
 ): Selection {
   const candidates: Candidate[] = [];
+  const bestByEdge = new Map<number, Candidate>();
   let maxScoreM = Infinity;
   let connectedCount = 0;
   for (const candidate of sortedCandidates) {
     if (candidate.scoreM > maxScoreM) break;
+    // A winding way has several nearest points in a row, which are all the same way in.
+    const best = bestByEdge.get(candidate.edge);
+    if (best && isSameAccessPoint(best.projection, candidate.projection)) continue;
     if (!isAccepted(candidate)) continue;
+    if (!best) bestByEdge.set(candidate.edge, candidate);
     candidates.push(candidate);
     if (!candidate.isConnected) continue;
     const isFull = ++connectedCount >= query.maxConnectedCount;

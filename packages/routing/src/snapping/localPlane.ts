@@ -11,10 +11,13 @@ export interface LocalPlane {
   metersPerY: number;
 }
 
-/** The point of a polyline that is nearest to the plane's center. */
-export interface Projection {
+export interface PlanePoint {
   eastM: number;
   northM: number;
+}
+
+/** A point on a polyline, with its distance from the plane's center. */
+export interface Projection extends PlanePoint {
   distanceM: number;
   segmentIndex: number;
   segmentFraction: number;
@@ -41,47 +44,56 @@ export function getBoxAround(plane: LocalPlane, radiusM: number): Box {
   };
 }
 
-/** Projects the plane's center onto a polyline. Returns null if it is farther than `radiusM`. */
+/**
+ * The points of a polyline within `radiusM` that are locally nearest to the plane's center. A track
+ * that runs around a field has one on each side.
+ */
 export function projectCenter(
   plane: LocalPlane,
   page: PolylinePage,
   index: number,
   radiusM: number,
-): Projection | null {
+): Projection[] {
   const { centerX, centerY, metersPerX, metersPerY } = plane;
   const { pointStarts, xs, ys } = page;
-  const start = pointStarts[index];
-  let minSquaredDistance = radiusM * radiusM;
-  let segmentIndex = -1;
-  let segmentFraction = 0;
-  let eastM = 0;
-  let northM = 0;
-  let fromEast = (xs[start] - centerX) * metersPerX;
-  let fromNorth = (ys[start] - centerY) * metersPerY;
-  for (let point = start + 1, end = pointStarts[index + 1]; point < end; point++) {
-    const toEast = (xs[point] - centerX) * metersPerX;
-    const toNorth = (ys[point] - centerY) * metersPerY;
-    const eastDelta = toEast - fromEast;
-    const northDelta = toNorth - fromNorth;
-    const dotProduct = -fromEast * eastDelta - fromNorth * northDelta;
-    const squaredLength = eastDelta * eastDelta + northDelta * northDelta;
-    const fraction =
-      dotProduct <= 0 ? 0 : dotProduct >= squaredLength ? 1 : dotProduct / squaredLength;
-    const east = fromEast + fraction * eastDelta;
-    const north = fromNorth + fraction * northDelta;
-    const squaredDistance = east * east + north * north;
-    if (squaredDistance <= minSquaredDistance) {
-      minSquaredDistance = squaredDistance;
-      segmentIndex = point - start - 1;
-      segmentFraction = fraction;
-      eastM = east;
-      northM = north;
+  const first = pointStarts[index];
+  const last = pointStarts[index + 1] - 1;
+  const projections: Projection[] = [];
+  let fromEastM = (xs[first] - centerX) * metersPerX;
+  let fromNorthM = (ys[first] - centerY) * metersPerY;
+  let wasApproaching = true;
+  for (let point = first + 1; point <= last; point++) {
+    const eastDeltaM = (xs[point] - centerX) * metersPerX - fromEastM;
+    const northDeltaM = (ys[point] - centerY) * metersPerY - fromNorthM;
+    const dotProduct = -fromEastM * eastDeltaM - fromNorthM * northDeltaM;
+    const squaredLength = eastDeltaM * eastDeltaM + northDeltaM * northDeltaM;
+    const isApproaching = dotProduct >= squaredLength;
+    if (isApproaching ? point === last : dotProduct > 0 || wasApproaching) {
+      const segmentFraction = isApproaching ? 1 : Math.max(0, dotProduct / squaredLength);
+      const eastM = fromEastM + segmentFraction * eastDeltaM;
+      const northM = fromNorthM + segmentFraction * northDeltaM;
+      const distanceM = Math.sqrt(eastM * eastM + northM * northM);
+      if (distanceM <= radiusM) {
+        const segmentIndex = point - first - 1;
+        projections.push({ eastM, northM, distanceM, segmentIndex, segmentFraction });
+      }
     }
-    fromEast = toEast;
-    fromNorth = toNorth;
+    wasApproaching = isApproaching;
+    fromEastM += eastDeltaM;
+    fromNorthM += northDeltaM;
   }
-  if (segmentIndex < 0) return null;
-  return { eastM, northM, distanceM: Math.sqrt(minSquaredDistance), segmentIndex, segmentFraction };
+  return projections;
+}
+
+export function getSeparationM(first: PlanePoint, second: PlanePoint): number {
+  return Math.hypot(first.eastM - second.eastM, first.northM - second.northM);
+}
+
+export function toPlanePoint(plane: LocalPlane, { lat, lon }: LatLon): PlanePoint {
+  return {
+    eastM: (lon * UNITS_PER_DEGREE - plane.centerX) * plane.metersPerX,
+    northM: (lat * UNITS_PER_DEGREE - plane.centerY) * plane.metersPerY,
+  };
 }
 
 export function getSegmentBearingDeg(

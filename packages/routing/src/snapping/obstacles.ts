@@ -18,9 +18,10 @@ export function findObstacles(
   const obstacles: Obstacle[] = [];
   lines.visitPolylines(getBoxAround(plane, radiusM), (page, index) => {
     if (!LINE_TYPES[page.types[index]].isObstacle) return;
-    const projection = projectCenter(plane, page, index, radiusM);
-    if (!projection) return;
-    const obstacle: Obstacle = { distanceM: projection.distanceM, eastsM: [], northsM: [] };
+    const projections = projectCenter(plane, page, index, radiusM);
+    if (projections.length === 0) return;
+    const distanceM = Math.min(...projections.map((projection) => projection.distanceM));
+    const obstacle: Obstacle = { distanceM, eastsM: [], northsM: [] };
     for (let point = page.pointStarts[index]; point < page.pointStarts[index + 1]; point++) {
       obstacle.eastsM.push((page.xs[point] - plane.centerX) * plane.metersPerX);
       obstacle.northsM.push((page.ys[point] - plane.centerY) * plane.metersPerY);

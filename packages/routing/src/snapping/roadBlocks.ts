@@ -41,8 +41,9 @@ function findNearestEdges(edges: PolylineSection, point: LatLon): [number, Proje
   const plane = createLocalPlane(point);
   const matches: [number, Projection][] = [];
   edges.visitPolylines(getBoxAround(plane, MAX_BLOCK_DISTANCE_M), (page, index, edge) => {
-    const projection = projectCenter(plane, page, index, MAX_BLOCK_DISTANCE_M);
-    if (projection) matches.push([edge, projection]);
+    for (const projection of projectCenter(plane, page, index, MAX_BLOCK_DISTANCE_M)) {
+      matches.push([edge, projection]);
+    }
   });
   const minDistanceM = Math.min(...matches.map(([, projection]) => projection.distanceM));
   return matches.filter(([, projection]) => projection.distanceM <= minDistanceM + TIE_DISTANCE_M);

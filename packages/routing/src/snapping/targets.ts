@@ -1,4 +1,3 @@
-import { UNITS_PER_DEGREE } from '../format/layout.js';
 import type { WayType } from '../format/header.js';
 import { getTargetBit } from '../format/pageSchemas.js';
 import { getDistanceM } from '../geometry.js';
@@ -10,10 +9,11 @@ import {
   type Candidate,
   findCandidates,
   getOffNetworkCost,
+  isSameAccessPoint,
   isStoppingAllowed,
   MAX_SNAP_DISTANCE_M,
 } from './candidates.js';
-import { createLocalPlane, type LocalPlane, type Projection } from './localPlane.js';
+import { createLocalPlane, toPlanePoint } from './localPlane.js';
 
 /** An access point, approached in one direction. */
 export interface Target {
@@ -35,8 +35,6 @@ export const ALL_TARGETS: TargetLimits = { scoreMarginM: Infinity, maxConnectedC
 const PRIVATE_PENALTY_M = 60;
 const RESTRICTED_PENALTY_M = 5;
 const DRIVEWAY_PENALTY_M = 15;
-/** An access point this near to an excluded one is the same way in. */
-const EXCLUSION_RADIUS_M = 100;
 /** An access point that is this much farther than the excluded ones leads to another field. */
 const MAX_ALTERNATIVE_EXTRA_DISTANCE_M = 1000;
 /** A route enters its last link by this much, so that it never ends on the way before it. */
@@ -49,6 +47,7 @@ export function findTargets(
   limits: TargetLimits,
 ): Target[] {
   const plane = createLocalPlane(to);
+  const excludedPoints = excludedAccessPoints.map((point) => toPlanePoint(plane, point));
   const candidates = findCandidates(data, profile, {
     plane,
     maxDistanceM: getMaxDistanceM(to, excludedAccessPoints),
@@ -57,7 +56,7 @@ export function findTargets(
     maxConnectedCount: limits.maxConnectedCount,
     minObstacleDistanceM: 0,
     getPenaltyM: (_edge, wayType, projection) =>
-      excludedAccessPoints.some((point) => isSameAccessPoint(plane, projection, point))
+      excludedPoints.some((point) => isSameAccessPoint(point, projection))
         ? Infinity
         : getStoppingPenaltyM(wayType),
   });
@@ -69,12 +68,6 @@ function getMaxDistanceM(to: LatLon, excludedAccessPoints: LatLon[]): number {
     ...excludedAccessPoints.map((point) => getDistanceM(point, to)),
   );
   return Math.min(MAX_SNAP_DISTANCE_M, nearestExcludedM + MAX_ALTERNATIVE_EXTRA_DISTANCE_M);
-}
-
-function isSameAccessPoint(plane: LocalPlane, projection: Projection, point: LatLon): boolean {
-  const eastM = (point.lon * UNITS_PER_DEGREE - plane.centerX) * plane.metersPerX;
-  const northM = (point.lat * UNITS_PER_DEGREE - plane.centerY) * plane.metersPerY;
-  return Math.hypot(eastM - projection.eastM, northM - projection.northM) < EXCLUSION_RADIUS_M;
 }
 
 function getStoppingPenaltyM(wayType: WayType): number {
