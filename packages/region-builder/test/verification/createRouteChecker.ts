@@ -1,7 +1,8 @@
 import type { GeometryRange, ManeuverType, Profile, Route } from '@downwind/routing';
 
+import type { OsmWay } from '../../src/index.js';
 import { type MatchedStep, matchGeometry } from './matchGeometry.js';
-import type { OsmNetwork } from './osmNetwork.js';
+import type { OsmNetwork, Step } from './osmNetwork.js';
 import {
   getAccess,
   getNodeProfiles,
@@ -42,12 +43,14 @@ export type CheckedRoute = Pick<Route, 'geometry' | 'unpavedRanges' | 'restricte
 };
 
 function listViolations(
-  element: string,
+  type: 'node' | 'way',
+  id: number,
   conditions: Partial<Record<ViolationKind, boolean>>,
 ): Violation[] {
+  if (!Object.values(conditions).includes(true)) return [];
   return (Object.keys(conditions) as ViolationKind[])
     .filter((kind) => conditions[kind])
-    .map((kind) => ({ kind, element }));
+    .map((kind) => ({ kind, element: `${type} ${id}` }));
 }
 
 function findRange(ranges: GeometryRange[], segmentIndex: number): GeometryRange | undefined {
@@ -68,19 +71,40 @@ function hasManeuver(
   );
 }
 
-function checkWay(
-  route: CheckedRoute,
-  profile: Profile,
-  { way, direction, index }: MatchedStep,
-): Violation[] {
-  const access = getAccess(way.tags, direction);
+function createWayRules({ way: { tags }, direction }: Step) {
+  return {
+    access: getAccess(tags, direction),
+    isAgainstOneWay: isAgainstOneWay(tags, direction),
+    profiles: getWayProfiles(tags),
+    isUnpaved: isUnpaved(tags),
+  };
+}
+
+type WayRules = ReturnType<typeof createWayRules>;
+
+/** A thousand routes take millions of steps. */
+const wayRulesCache = {
+  forward: new WeakMap<OsmWay, WayRules>(),
+  backward: new WeakMap<OsmWay, WayRules>(),
+};
+
+function getWayRules(step: Step): WayRules {
+  const cache = wayRulesCache[step.direction];
+  let rules = cache.get(step.way);
+  if (!rules) cache.set(step.way, (rules = createWayRules(step)));
+  return rules;
+}
+
+function checkWay(route: CheckedRoute, profile: Profile, step: MatchedStep): Violation[] {
+  const { way, index } = step;
+  const rules = getWayRules(step);
   const restrictedRange = findRange(route.restrictedRanges, index);
-  return listViolations(`way ${way.id}`, {
-    oneWay: isAgainstOneWay(way.tags, direction),
-    access: access === 'excluded',
-    profile: !getWayProfiles(way.tags).includes(profile),
-    unmarkedUnpaved: isUnpaved(way.tags) && !findRange(route.unpavedRanges, index),
-    unmarkedRestricted: access === 'restricted' && !restrictedRange,
+  return listViolations('way', way.id, {
+    oneWay: rules.isAgainstOneWay,
+    access: rules.access === 'excluded',
+    profile: !rules.profiles.includes(profile),
+    unmarkedUnpaved: rules.isUnpaved && !findRange(route.unpavedRanges, index),
+    unmarkedRestricted: rules.access === 'restricted' && !restrictedRange,
     unannouncedRestricted:
       restrictedRange !== undefined &&
       !hasManeuver(route, 'restrictedAccess', restrictedRange.startIndex, index),
@@ -95,7 +119,7 @@ function checkNode(
 ): Violation[] {
   if (!from.tags) return [];
   const access = getAccess(from.tags);
-  return listViolations(`node ${from.id}`, {
+  return listViolations('node', from.id, {
     barrier: isBlockingBarrier(from.tags),
     access: access === 'excluded',
     profile: !getNodeProfiles(from.tags).includes(profile),
@@ -106,7 +130,7 @@ function checkNode(
 
 function checkEnd(lastStep: MatchedStep | undefined): Violation[] {
   if (!lastStep) return [];
-  return listViolations(`way ${lastStep.way.id}`, {
+  return listViolations('way', lastStep.way.id, {
     forbiddenEnd: isForbiddenEnd(lastStep.way.tags),
   });
 }

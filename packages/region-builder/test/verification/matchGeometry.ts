@@ -14,7 +14,9 @@ export interface MatchedStep extends Step {
   index: number;
 }
 
-/** Packages round coordinates to about 0.1 m. */
+/** Packages round coordinates to six decimals. Real nodes can be as close as 0.1 m. */
+const ROUNDING_ERROR_DEG = 0.51e-6;
+/** For a route's ends, which are interpolated between rounded coordinates. */
 const TOLERANCE_M = 0.2;
 
 /** The distance from the step's start, or NaN if the point is not on the step. */
@@ -30,8 +32,10 @@ function getOffsetM({ from, to }: Step, point: LatLon): number {
   return isOnStep ? alongM : NaN;
 }
 
-function isSamePoint(first: LatLon, second: LatLon): boolean {
-  return getDistanceM(first, second) <= TOLERANCE_M;
+function isAtNode(point: LatLon, node: LatLon): boolean {
+  return (
+    Math.max(Math.abs(point.lat - node.lat), Math.abs(point.lon - node.lon)) <= ROUNDING_ERROR_DEG
+  );
 }
 
 /**
@@ -50,16 +54,20 @@ export function matchGeometry(
     const previousStep = steps.at(-1);
     const isLast = index === points.length - 2;
     // A segment of no length at either end has no direction to check.
-    if ((isLast || !previousStep) && isSamePoint(start, end)) continue;
+    if ((isLast || !previousStep) && getDistanceM(start, end) <= TOLERANCE_M) continue;
     const candidates = (
       previousStep ? network.getStepsFrom(previousStep.to.id) : network.getStepsNear(start)
     )
-      .filter((step) => isLast || isSamePoint(step.to, end))
+      .filter((step) => isLast || isAtNode(end, step.to))
       .filter(
         (step) => (previousStep && !isLast) || getOffsetM(step, start) < getOffsetM(step, end),
       );
     if (candidates.length === 0) return { steps, unmatchedIndex: index };
-    steps.push(selectStep(candidates.map((step) => ({ ...step, index }))));
+    steps.push(
+      selectStep(
+        candidates.map(({ way, direction, from, to }) => ({ way, direction, from, to, index })),
+      ),
+    );
   }
   return { steps };
 }

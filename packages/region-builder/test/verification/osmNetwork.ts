@@ -21,7 +21,8 @@ export function readOsmData(path: string): OsmData {
     },
     onRelation: (relation) => data.relations.push(relation),
   });
-  const nodeIds = new Set(data.ways.flatMap((way) => way.nodeIds));
+  const nodeIds = new Set<number>();
+  for (const way of data.ways) for (const id of way.nodeIds) nodeIds.add(id);
   readOsmPbf(path, {
     onNode(id, lat, lon, tags) {
       if (nodeIds.has(id)) data.nodes.push({ id, lat, lon, tags });
@@ -34,6 +35,7 @@ export function readOsmData(path: string): OsmData {
 export class OsmNetwork {
   private readonly nodes: Map<number, OsmNode>;
   private readonly waysByNodeId = new Map<number, OsmWay[]>();
+  private readonly stepsByNodeId = new Map<number, Step[]>();
   private readonly wayIndex: Flatbush;
 
   constructor(readonly data: OsmData) {
@@ -51,7 +53,10 @@ export class OsmNetwork {
   }
 
   getStepsFrom(nodeId: number): Step[] {
+    const cachedSteps = this.stepsByNodeId.get(nodeId);
+    if (cachedSteps) return cachedSteps;
     const steps: Step[] = [];
+    this.stepsByNodeId.set(nodeId, steps);
     for (const way of this.waysByNodeId.get(nodeId) ?? []) {
       // A closed way has its first node twice.
       for (const index of new Set([way.nodeIds.indexOf(nodeId), way.nodeIds.lastIndexOf(nodeId)])) {
