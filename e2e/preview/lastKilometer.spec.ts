@@ -1,6 +1,12 @@
 import { getDistanceM } from '@downwind/routing/geometry';
 import { expect, test } from '../support/previewFixtures';
-import { expectSpeech, findLink, landBalloon, sharePosition, travelToBalloon } from './steps';
+import {
+  expectSpeech,
+  landBalloon,
+  sharePosition,
+  travelToBalloon,
+  waitForSentLink,
+} from './steps';
 
 const SIGNAL_LOSS_HEIGHT_M = 100;
 /** The last stretch of the sample area's route is a farm track. */
@@ -20,9 +26,9 @@ test('a crew without signal reaches a balloon that landed without signal', async
 
   await test.step('the crew in airplane mode opens the pilot’s text message', async () => {
     await pilot.tap('Send position by SMS');
-    const [message] = await pilot.getEventTexts('textMessage');
+    const link = await waitForSentLink(pilot, 'textMessage');
     await crew.simulator.updatePhone({ isAirplaneMode: true });
-    await crew.simulator.openUrl(findLink(message));
+    await crew.simulator.openUrl(link);
     await crew.tap(/^Go to balloon$/);
     await expect(crew.getText('On device')).toBeVisible();
   });

@@ -6,11 +6,12 @@ import { ViewerPage } from '../viewer/ViewerPage';
 export async function sharePosition(pilot: Phone) {
   await pilot.tap('Share position');
   await pilot.tap('Send link');
-  const [message] = await pilot.getEventTexts('sharedText');
-  return findLink(message);
+  return waitForSentLink(pilot, 'sharedText');
 }
 
-export function findLink(message: string) {
+export async function waitForSentLink(pilot: Phone, channel: 'sharedText' | 'textMessage') {
+  await expect.poll(() => pilot.getEventTexts(channel)).toHaveLength(1);
+  const [message] = await pilot.getEventTexts(channel);
   const link = /http\S+/.exec(message)?.[0];
   if (!link) throw new Error(`The message has no link: ${message}`);
   return link;
