@@ -1,5 +1,10 @@
-import { buildRoute, type Leg } from '@downwind/mobile/test/fakes/buildRoute';
-import { TURN_DIRECTIONS, type Route } from '@downwind/routing/route';
+import { getDestination, toPosition } from '@downwind/routing/geometry';
+import {
+  TURN_DIRECTIONS,
+  type Maneuver,
+  type Route,
+  type RouteRequest,
+} from '@downwind/routing/route';
 import type { Phone } from '../support/Phone';
 import { test } from './fixtures';
 
@@ -22,14 +27,33 @@ async function openBalloonInFrance(phone: Phone) {
   await phone.waitForText(phone.t('core:balloon.landed'));
 }
 
-/** Answers `POST /route` with `legs`, from the vehicle to the requested target. */
-async function serveLegs(phone: Phone, legs: Leg[]) {
-  await phone.page.unroute('**/route');
-  await phone.page.route('**/route', (interception) => {
-    const { from, to } = interception.request().postDataJSON();
-    const json: Route = buildRoute(from, legs, to);
-    return interception.fulfill({ json, headers: CORS_HEADERS });
-  });
+/** A straight line with `maneuver` after 200 m, and a right turn 200 m later. */
+function createFixedRoute({ from, to }: RouteRequest, maneuver: Partial<Maneuver>): Route {
+  const maneuvers: Partial<Maneuver>[] = [
+    { type: 'depart' },
+    maneuver,
+    { direction: 'right' },
+    { type: 'arrive' },
+  ];
+  const defaults = {
+    type: 'turn',
+    direction: 'straight',
+    wayKind: 'road',
+    text: '',
+    distanceM: 200,
+    durationS: 20,
+  } as const;
+  return {
+    geometry: maneuvers.map((_, index) => toPosition(getDestination(from, 0, 200 * index))),
+    maneuvers: maneuvers.map((fields, atIndex) => ({ ...defaults, atIndex, ...fields })),
+    distanceM: 600,
+    durationS: 60,
+    targetLat: to.lat,
+    targetLon: to.lon,
+    offNetworkDistanceM: 0,
+    unpavedRanges: [],
+    restrictedRanges: [],
+  };
 }
 
 test('guiding to a landed balloon', async ({ phone, capture }) => {
@@ -71,12 +95,11 @@ test('chasing a flying balloon', async ({ phone, capture }) => {
   await phone.runUntil(phone.getText(t('guidance:notice.balloonMoved')));
   await capture('navigation-balloon-moved');
 
-  const expandButton = phone.getControl(t('showMore'));
-  if (await expandButton.isVisible()) {
-    await expandButton.click();
-    await capture('navigation-details');
-    await phone.tap(t('showLess'));
-  }
+  // In landscape, the details open as a sheet of their own.
+  const isLandscape = await phone.getControl(t('guidance:control.more')).isVisible();
+  await phone.tap(t(isLandscape ? 'guidance:control.more' : 'showMore'));
+  await capture('navigation-details');
+  await (isLandscape ? phone.page.keyboard.press('Escape') : phone.tap(t('showLess')));
 
   await phone.runUntil(phone.getText(t('guidance:banner.wait')));
   await capture('navigation-waiting');
@@ -157,7 +180,7 @@ test('restricted track', async ({ phone, capture }) => {
   await capture('navigation-restricted');
 });
 
-const MANEUVERS: Omit<Leg, 'bearingDeg' | 'lengthM'>[] = [
+const MANEUVERS: Partial<Maneuver>[] = [
   ...TURN_DIRECTIONS.map((direction) => ({ type: 'turn', direction }) as const),
   { type: 'fork', direction: 'slightLeft' },
   { type: 'onRamp', direction: 'right', wayName: 'A 20' },
@@ -173,14 +196,13 @@ const MANEUVERS: Omit<Leg, 'bearingDeg' | 'lengthM'>[] = [
 ];
 
 test('maneuver arrows', async ({ phone, capture }) => {
+  test.slow();
   await openBalloonInFrance(phone);
   for (const maneuver of MANEUVERS) {
-    const legs = [{}, maneuver, { direction: 'right' } as const].map((fields) => ({
-      bearingDeg: 0,
-      lengthM: 200,
-      ...fields,
-    }));
-    await serveLegs(phone, legs);
+    await phone.page.route('**/route', (interception) => {
+      const json = createFixedRoute(interception.request().postDataJSON(), maneuver);
+      return interception.fulfill({ json, headers: CORS_HEADERS });
+    });
     await goToBalloon(phone);
     await waitForRoute(phone, 'server');
     await capture(['maneuver', maneuver.type, maneuver.direction].filter(Boolean).join('-'));

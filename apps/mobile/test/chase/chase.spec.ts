@@ -12,6 +12,7 @@ import {
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import type { Step } from '../../src/features/guidance/session/steps';
+import { START_TIME_MS } from '../fakes/FakeClock';
 import type { Utterance } from '../guidance/SimulatedNavigation';
 import { readFlight, simulateChase, type ChaseResult } from './simulateChase';
 
@@ -82,7 +83,7 @@ describe.skipIf(dataDirectory === '')('a recorded flight chased over Darmstadt',
         .filter((utterance, index) =>
           isMatch(utterance, utterances.slice(0, index).slice(-REPETITION_WINDOW_COUNT)),
         )
-        .map(({ text }) => ({ seed, text })),
+        .map(({ text, timeMs }) => ({ seed, text, elapsedS: (timeMs - START_TIME_MS) / 1000 })),
     );
   }
 

@@ -69,6 +69,18 @@ describe('while guiding', () => {
     expect(screen.getByRole('summary')).toHaveTextContent(/^800\smTurn right onto Church Road$/);
   });
 
+  it('says Now in place of a distance under 10 m', async () => {
+    await goToBalloon(
+      createNavigationServices(
+        buildRoute(START, [
+          { bearingDeg: NORTH, lengthM: 5 },
+          { bearingDeg: EAST, lengthM: 900 },
+        ]),
+      ),
+    );
+    expect(screen.getByRole('summary')).toHaveTextContent('NowTurn right');
+  });
+
   it('shows the remaining time, distance and time of arrival', async () => {
     await goToBalloon();
     expect(screen.getByText('3 min')).toBeVisible();

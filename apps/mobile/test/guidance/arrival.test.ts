@@ -192,6 +192,12 @@ describe('a route that ends 250 m from the balloon', () => {
       expect(navigation.phase).toBe(phase);
     });
 
+    it('leads to the last known position when the share ends', () => {
+      const navigation = driveToRouteEnd(FLYING);
+      navigation.dispatch({ type: 'shareEnded' });
+      expect(navigation.phase).toBe('onFoot');
+    });
+
     it('leads to the last known position after 5 min without a fix', () => {
       const navigation = driveToRouteEnd(FLYING);
       navigation.standFor(300);

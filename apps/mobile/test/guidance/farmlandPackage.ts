@@ -14,7 +14,7 @@ export function getFarmlandPoint(eastM: number, northM: number) {
 }
 
 export const FARMLAND_START = getFarmlandPoint(0, -300);
-export const FARMLAND_BALLOON = getFarmlandPoint(1020, -300);
+const FARMLAND_BALLOON = getFarmlandPoint(1020, -300);
 
 /**
  * A paved road makes a loop of 3 km that a grade3 track of 1 km cuts short.

@@ -1,6 +1,7 @@
 import { RoutingError } from '@downwind/routing/route';
 import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { perform, pressButton } from '../renderApp';
 import { createOffRouteFixes } from './guidanceFixtures';
@@ -76,6 +77,22 @@ describe('detours', () => {
     await pressButton('Another way in');
     expect(screen.getByText('No other way found. Keeping this route')).toBeVisible();
     expect(screen.getByText('Turn right onto Church Road')).toBeVisible();
+  });
+});
+
+describe('in landscape', () => {
+  const useFrameMock = jest.mocked(useSafeAreaFrame);
+  const usePortraitFrame = useFrameMock.getMockImplementation();
+  beforeEach(() =>
+    useFrameMock.mockImplementation(() => ({ x: 0, y: 0, width: 844, height: 390 })),
+  );
+  afterEach(() => useFrameMock.mockImplementation(usePortraitFrame));
+
+  it('offers Another way in behind More options', async () => {
+    const { router } = await goToBalloon();
+    await pressButton('More options');
+    await pressButton('Another way in');
+    expect(router.requests.at(-1)?.excludedAccessPoints).toHaveLength(1);
   });
 });
 

@@ -1,6 +1,15 @@
 import { getRemaining, getVehiclePose, type GuidedSession } from '../../src/features/guidance';
 import { buildRoute } from '../fakes/buildRoute';
-import { EAST, getPoint, NORTH, SOUTH, START, startOnRoute, WEST } from './guidanceFixtures';
+import {
+  EAST,
+  getPoint,
+  NORTH,
+  RIGHT_TURN_ROUTE,
+  SOUTH,
+  START,
+  startOnRoute,
+  WEST,
+} from './guidanceFixtures';
 
 const OUT_AND_BACK_ROUTE = buildRoute(START, [
   { bearingDeg: NORTH, lengthM: 500 },
@@ -68,6 +77,12 @@ it('draws a vehicle that is 10 m beside the route on the route', () => {
   const navigation = startOnRoute();
   navigation.moveTo(getPoint(10, 300));
   expect(getVehiclePose(navigation.session)?.lon).toBeCloseTo(START.lon, 6);
+});
+
+it('draws a vehicle that has yet to turn around facing away from the route', () => {
+  const navigation = startOnRoute(RIGHT_TURN_ROUTE, {}, { ...START, speedMs: 3, courseDeg: SOUTH });
+  navigation.standFor(1);
+  expect(getVehiclePose(navigation.session)?.headingDeg).toBe(SOUTH);
 });
 
 it('derives the heading on a device that reports no speed or course', () => {

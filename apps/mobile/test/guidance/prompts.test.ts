@@ -37,6 +37,13 @@ it('introduces a long first stretch without its distant turn', () => {
   expect(navigation.spokenTexts).toEqual(['Head north. Follow the road for 5 kilometers']);
 });
 
+it('takes the direction of departure from the first segment that has a length', () => {
+  const route = buildRoute(START, [{ bearingDeg: EAST, lengthM: 5000 }]);
+  route.geometry.unshift(route.geometry[0]);
+  route.maneuvers[1].atIndex += 1;
+  expect(startOnRoute(route).spokenTexts[0]).toMatch(/^Head east/);
+});
+
 it('speaks two close maneuvers as one, with "then"', () => {
   const navigation = startOnLegs(
     { bearingDeg: NORTH, lengthM: 1000 },

@@ -32,15 +32,13 @@ interface BalloonStatusRowProps {
 export function BalloonStatusRow({ session, children }: BalloonStatusRowProps): ReactElement {
   const { t } = useTranslation(['guidance', 'core', 'crew']);
   const { formatAge } = useFormatter();
-  const { balloon, vehicle, landedAtMs } = session;
+  const { balloon, landedAtMs } = session;
   const title = useTimeSelector((timeMs): string => {
     if (balloon.recordedAtMs === null) return t('crew:map.pastedPosition');
     if (landedAtMs !== null)
       return t('sheet.landedAgo', { age: formatAge(Math.max(0, timeMs - landedAtMs)) });
     if (balloon.isLanded) return t('core:balloon.landed');
-    return vehicle && isFlying(balloon, vehicle, timeMs)
-      ? t('core:balloon.flying')
-      : t('sheet.balloon');
+    return isFlying(session, timeMs) ? t('core:balloon.flying') : t('sheet.balloon');
   });
   return (
     <View style={styles.rows}>

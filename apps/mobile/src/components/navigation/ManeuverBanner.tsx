@@ -25,10 +25,19 @@ import { getGlyph, getPointerGlyph } from './maneuverGlyphs';
 
 const STATUS_ICON_SIZE = 48;
 const THEN_ARROW_SIZE = 22;
+const MIN_SHOWN_DISTANCE_M = 10;
 
 function Title({ children }: { children: string }): ReactElement {
   return (
     <Text variant="title" color="onInk">
+      {children}
+    </Text>
+  );
+}
+
+function Headline({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="largeTitle" color="onInk" maxFontSizeMultiplier={1}>
       {children}
     </Text>
   );
@@ -58,11 +67,7 @@ function ArrivalBanner({ session }: { session: NavSession }): ReactElement {
   return (
     <BannerCard
       icon={<CircleCheck size={STATUS_ICON_SIZE} color={indicatorColors.success} />}
-      headline={
-        <Text variant="largeTitle" color="onInk" numberOfLines={1} adjustsFontSizeToFit>
-          {t('status.arrived')}
-        </Text>
-      }
+      headline={<Headline>{t('status.arrived')}</Headline>}
       instruction={t(session.isArrivalStale ? 'banner.lastKnownPosition' : placeKey)}
     />
   );
@@ -89,7 +94,13 @@ function StepBanner({ session }: { session: GuidedSession }): ReactElement | nul
   return (
     <BannerCard
       icon={<ManeuverArrow glyph={getGlyph(step.maneuver)} size={BANNER_ICON_SIZE} />}
-      headline={<Distance distanceM={distanceM} />}
+      headline={
+        distanceM < MIN_SHOWN_DISTANCE_M ? (
+          <Headline>{t('banner.now')}</Headline>
+        ) : (
+          <Distance distanceM={distanceM} />
+        )
+      }
       instruction={getManeuverText(step.maneuver, i18n)}
       tab={thenTab ?? undefined}
     />

@@ -5,12 +5,18 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { isActive, type NavSession } from '../../features/guidance';
 import { useFeatures } from '../../hooks';
+import { spacing } from '../../theme';
 import { IconButton } from '../../ui';
 import type { CameraMode } from './NavigationMap';
+
+/** Window height over font scale. Below it, banner and sheet leave no room for a column. */
+const MIN_COLUMN_HEIGHT = 520;
 
 interface NavigationControlsProps {
   session: NavSession;
@@ -27,8 +33,11 @@ export function NavigationControls({
   const { guidance, settings } = useFeatures();
   const isVoiceOn = useStore(settings.store, (state) => state.voice);
   const isRunning = isActive(session);
+  const frame = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const isRow = frame.height > frame.width && frame.height / fontScale < MIN_COLUMN_HEIGHT;
   return (
-    <>
+    <View pointerEvents="box-none" style={[styles.controls, isRow && styles.row]}>
       {cameraMode !== 'follow' && (
         <IconButton
           variant="floating"
@@ -61,6 +70,11 @@ export function NavigationControls({
           onPress={guidance.reportRoadBlocked}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+});

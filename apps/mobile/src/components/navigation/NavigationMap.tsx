@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { getVehiclePose, isActive, isPastRoute, type NavSession } from '../../features/guidance';
 import { createReceivedShare, selectShare } from '../../features/receivedShares';
 import { useBalloonOverlay, useFeatures, useOwnLocation } from '../../hooks';
+import { sizes } from '../../theme';
 import type { CameraTarget } from '../map/camera';
 import { FlightMap } from '../map/FlightMap';
 
@@ -71,7 +72,9 @@ export function NavigationMap({
       }
       blockedPoints={session.blockedPoints}
       camera={getCamera(session, cameraMode)}
-      padding={padding}
+      padding={
+        cameraMode === 'overview' ? { ...padding, right: padding.right + sizes.control } : padding
+      }
       onUserPan={onUserPan}
     />
   );

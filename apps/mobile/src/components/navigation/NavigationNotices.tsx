@@ -8,6 +8,8 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import {
   isBalloonLive,
@@ -16,8 +18,12 @@ import {
   type NavSession,
 } from '../../features/guidance';
 import { useFormatter, useTimeSelector } from '../../hooks';
+import { sizes, spacing } from '../../theme';
 import { Notice } from '../../ui';
 import { LocationNotice } from '../LocationNotice';
+
+/** In a shorter window, the column of floating buttons reaches up to the notices. */
+const MIN_FULL_WIDTH_HEIGHT = 700;
 
 const EVENT_NOTICES = {
   balloonMoved: { textKey: 'notice.balloonMoved', tone: 'info', icon: RefreshCw },
@@ -79,9 +85,10 @@ function ConditionNotice({ session }: { session: NavSession }): ReactElement | n
 
 export function NavigationNotices({ session }: { session: NavSession }): ReactElement {
   const { t } = useTranslation('guidance');
+  const isShortWindow = useSafeAreaFrame().height < MIN_FULL_WIDTH_HEIGHT;
   const eventNotice = session.notice && EVENT_NOTICES[session.notice.kind];
   return (
-    <>
+    <View pointerEvents="box-none" style={[styles.notices, isShortWindow && styles.besideControls]}>
       <LocationNotice />
       {eventNotice && (
         <Notice
@@ -92,6 +99,11 @@ export function NavigationNotices({ session }: { session: NavSession }): ReactEl
         />
       )}
       <ConditionNotice session={session} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm },
+  besideControls: { paddingRight: sizes.control + spacing.sm },
+});

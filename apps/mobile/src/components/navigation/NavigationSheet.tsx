@@ -11,7 +11,13 @@ import { Badge, Button, Skeleton, Text } from '../../ui';
 import { BalloonStatusRow } from './BalloonStatusRow';
 import { TripSummary } from './TripSummary';
 
-function AnotherWayInButton({ session }: { session: NavSession }): ReactElement {
+function AnotherWayInButton({
+  session,
+  onDetour,
+}: {
+  session: NavSession;
+  onDetour?: () => void;
+}): ReactElement {
   const { t } = useTranslation('guidance');
   const { guidance } = useFeatures();
   return (
@@ -20,7 +26,10 @@ function AnotherWayInButton({ session }: { session: NavSession }): ReactElement 
       label={t('control.anotherWayIn')}
       isBusy={session.pendingRequest?.reason === 'anotherWayIn'}
       isDisabled={session.status === 'offRoute'}
-      onPress={guidance.requestAnotherWayIn}
+      onPress={() => {
+        guidance.requestAnotherWayIn();
+        onDetour?.();
+      }}
       style={styles.wideButton}
     />
   );
@@ -103,6 +112,8 @@ interface NavigationDetailsProps {
   session: NavSession;
   onHandOff: () => void;
   onLeave: () => void;
+  /** Called after the request for another way in. */
+  onDetour: () => void;
 }
 
 /** The part of the sheet that dragging it up reveals. */
@@ -110,13 +121,14 @@ export function NavigationDetails({
   session,
   onHandOff,
   onLeave,
+  onDetour,
 }: NavigationDetailsProps): ReactElement {
   const { t } = useTranslation(['guidance', 'crew']);
   const isDriving = session.guidance !== null && !isPastRoute(session.guidance.deviation);
   return (
     <>
       {isDriving && <BalloonStatusRow session={session} />}
-      {isDriving && <AnotherWayInButton session={session} />}
+      {isDriving && <AnotherWayInButton session={session} onDetour={onDetour} />}
       <Button
         variant="secondary"
         icon={ExternalLink}

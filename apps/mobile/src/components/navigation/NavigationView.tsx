@@ -1,8 +1,11 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { isActive, type NavSession } from '../../features/guidance';
 import { useKeepScreenAwake } from '../../hooks';
-import { MapHeader, MapPage } from '../../ui';
+import { IconButton, MapHeader, MapPage, ModalSheet } from '../../ui';
 import { HandOffSheet } from '../HandOffSheet';
 import { ManeuverBanner } from './ManeuverBanner';
 import { NavigationControls } from './NavigationControls';
@@ -19,13 +22,27 @@ interface NavigationViewProps {
 }
 
 export function NavigationView({ session, onEnd, onLeave }: NavigationViewProps): ReactElement {
+  const { t } = useTranslation('guidance');
+  const frame = useSafeAreaFrame();
   const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
-  const [isHandOffOpen, setIsHandOffOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'details' | 'handOff' | null>(null);
   const releaseCamera = useCallback(() => setCameraMode('free'), []);
-  const openHandOff = (): void => setIsHandOffOpen(true);
+  const openHandOff = (): void => setOpenSheet('handOff');
+  const closeSheet = (): void => setOpenSheet(null);
   const isRunning = isActive(session);
   const failureCause = session.status === 'failed' ? session.failure?.cause : undefined;
   useKeepScreenAwake(isRunning);
+
+  // Under the banner, the landscape panel has no room for the details.
+  const hasDetailsButton = isRunning && frame.width > frame.height;
+  const details = (
+    <NavigationDetails
+      session={session}
+      onHandOff={openHandOff}
+      onLeave={onLeave}
+      onDetour={closeSheet}
+    />
+  );
 
   return (
     <>
@@ -47,17 +64,23 @@ export function NavigationView({ session, onEnd, onLeave }: NavigationViewProps)
         }
         notices={isRunning && <NavigationNotices session={session} />}
         controls={
-          <NavigationControls
-            session={session}
-            cameraMode={cameraMode}
-            onCameraModeChange={setCameraMode}
-          />
+          <>
+            {hasDetailsButton && (
+              <IconButton
+                variant="floating"
+                icon={Ellipsis}
+                label={t('control.more')}
+                onPress={() => setOpenSheet('details')}
+              />
+            )}
+            <NavigationControls
+              session={session}
+              cameraMode={cameraMode}
+              onCameraModeChange={setCameraMode}
+            />
+          </>
         }
-        details={
-          isRunning ? (
-            <NavigationDetails session={session} onHandOff={openHandOff} onLeave={onLeave} />
-          ) : undefined
-        }
+        details={isRunning && !hasDetailsButton ? details : undefined}
       >
         {failureCause ? (
           <RouteFailureSheet session={session} cause={failureCause} onHandOff={openHandOff} />
@@ -65,9 +88,12 @@ export function NavigationView({ session, onEnd, onLeave }: NavigationViewProps)
           <NavigationSheet session={session} onEnd={onEnd} />
         )}
       </MapPage>
-      {isHandOffOpen && (
-        <HandOffSheet target={session.balloon} onClose={() => setIsHandOffOpen(false)} />
+      {openSheet === 'details' && hasDetailsButton && (
+        <ModalSheet title={t('control.more')} onClose={closeSheet}>
+          {details}
+        </ModalSheet>
       )}
+      {openSheet === 'handOff' && <HandOffSheet target={session.balloon} onClose={closeSheet} />}
     </>
   );
 }

@@ -15,9 +15,11 @@ export type GlyphManeuver = Pick<Maneuver, 'type' | 'direction' | 'isClockwise'>
 
 const CENTER = GLYPH_SIZE / 2;
 const ARROWHEAD_LENGTH = 13;
-const ROUNDABOUT_RADIUS = 8;
-const ROUNDABOUT_EXIT_RADIUS = 21.5;
-const ROUNDABOUT_ARROWHEAD_LENGTH = 8;
+const ROUNDABOUT_RADIUS = 9;
+const ROUNDABOUT_EXIT_RADIUS = 27;
+/** The ring moves away from the exit, to leave room for the arrow. */
+const ROUNDABOUT_SHIFT = 7.5;
+const ROUNDABOUT_ARROWHEAD_LENGTH = 10;
 
 const DIRECTION_ANGLES_DEG: Record<TurnDirection, number> = {
   straight: 0,
@@ -68,12 +70,13 @@ function getTurnPath(angleDeg: number): string {
 /** Counterclockwise, entered from below. */
 function drawRoundabout(exitAngleDeg: number): Glyph {
   const arc = `A${ROUNDABOUT_RADIUS} ${ROUNDABOUT_RADIUS} 0`;
-  const entry = offsetPoint(CENTER, CENTER, 180, ROUNDABOUT_RADIUS);
-  const exit = offsetPoint(CENTER, CENTER, exitAngleDeg, ROUNDABOUT_RADIUS);
-  const tip = offsetPoint(CENTER, CENTER, exitAngleDeg, ROUNDABOUT_EXIT_RADIUS);
+  const [x, y] = offsetPoint(CENTER, CENTER - 2, exitAngleDeg + 180, ROUNDABOUT_SHIFT);
+  const entry = offsetPoint(x, y, 180, ROUNDABOUT_RADIUS);
+  const exit = offsetPoint(x, y, exitAngleDeg, ROUNDABOUT_RADIUS);
+  const tip = offsetPoint(x, y, exitAngleDeg, ROUNDABOUT_EXIT_RADIUS);
   const isLongArc = exitAngleDeg < 0;
   return {
-    path: `M24 45L${entry}${arc} ${Number(isLongArc)} 0 ${exit}${drawArrowTo(...tip, exitAngleDeg, ROUNDABOUT_ARROWHEAD_LENGTH)}`,
+    path: `M${x} 45.5L${entry}${arc} ${Number(isLongArc)} 0 ${exit}${drawArrowTo(...tip, exitAngleDeg, ROUNDABOUT_ARROWHEAD_LENGTH)}`,
     contextPath: `M${exit}${arc} ${Number(!isLongArc)} 0 ${entry}`,
   };
 }

@@ -10,6 +10,6 @@ export {
   type NavSession,
 } from './session/navSession';
 export { isPastRoute } from './session/deviation';
-export { getPhase, type Phase } from './session/phase';
+export { getPhase } from './session/phase';
 export { isCurrent } from './session/vehicle';
 export * from './sessionView';

@@ -1,3 +1,4 @@
+import { getTurnAngleDeg } from '@downwind/routing/geometry';
 import type { LatLon } from '@downwind/routing/route';
 
 import { getSegmentsInRange } from './session/guidedRoute';
@@ -17,6 +18,7 @@ export interface VehiclePose extends LatLon {
 }
 
 const MAX_THEN_GAP_M = 300;
+const MIN_FACING_AWAY_ANGLE_DEG = 120;
 const RESTRICTION_WARNING_DISTANCE_M = 150;
 
 export function getComingSteps({
@@ -44,7 +46,12 @@ export function getRemaining({ guidance: { guidedRoute, progress } }: GuidedSess
 export function getVehiclePose({ vehicle, guidance }: NavSession): VehiclePose | null {
   if (!vehicle) return null;
   if (guidance?.deviation.state === 'onRoute' && isFollowingRoute(guidance.progress, vehicle)) {
-    return { ...guidance.progress.point, headingDeg: guidance.progress.segment.bearingDeg };
+    const { point, segment } = guidance.progress;
+    // A standing vehicle that has yet to turn around keeps facing away from the route.
+    const isFacingAway =
+      Math.abs(getTurnAngleDeg(vehicle.headingDeg ?? segment.bearingDeg, segment.bearingDeg)) >
+      MIN_FACING_AWAY_ANGLE_DEG;
+    return { ...point, headingDeg: isFacingAway ? vehicle.headingDeg : segment.bearingDeg };
   }
   return { lat: vehicle.lat, lon: vehicle.lon, headingDeg: vehicle.headingDeg };
 }

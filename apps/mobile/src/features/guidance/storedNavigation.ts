@@ -1,20 +1,20 @@
 import { PROFILES } from '@downwind/routing/route';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { createStoredValue, type StoredValue } from '../storedValue';
 import { isActive, type NavSession } from './session/navSession';
 
-const storedNavigationSchema = z.object({
-  formatVersion: z.literal(1),
-  shareId: z.string(),
-  profile: z.enum(PROFILES),
-  startedAtMs: z.number(),
-  blockedPoints: z.array(z.object({ lat: z.number(), lon: z.number() })),
+const storedNavigationSchema = v.object({
+  formatVersion: v.literal(1),
+  shareId: v.string(),
+  profile: v.picklist(PROFILES),
+  startedAtMs: v.number(),
+  blockedPoints: v.array(v.object({ lat: v.number(), lon: v.number() })),
 });
 
 /** What resumes a navigation after process death. The destination comes from the share. */
-export type StoredNavigation = z.infer<typeof storedNavigationSchema>;
+export type StoredNavigation = v.InferOutput<typeof storedNavigationSchema>;
 
 export function createStoredNavigation(storage: KeyValueStorage): StoredValue<StoredNavigation> {
   return createStoredValue(storage, 'navigation', storedNavigationSchema);

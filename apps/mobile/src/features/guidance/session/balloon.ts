@@ -2,6 +2,7 @@ import { getFreshness, isAccurateFix, MIN_MOVING_SPEED_MS } from '@downwind/core
 import { getDistanceM } from '@downwind/routing/geometry';
 import type { LatLon } from '@downwind/routing/route';
 
+import type { NavSession } from './navSession';
 import type { Vehicle } from './vehicle';
 
 /** The navigation's destination. It lives in memory only, so it can outlast its share. */
@@ -67,9 +68,9 @@ export function isOverhead(balloon: Balloon, vehicle: Vehicle): boolean {
 }
 
 /** False when in doubt: the crew then goes to the last known position. */
-export function isFlying(balloon: Balloon, vehicle: Vehicle, timeMs: number): boolean {
+export function isFlying({ balloon, vehicle, isShareEnded }: NavSession, timeMs: number): boolean {
   const ageMs = timeMs - (balloon.recordedAtMs ?? timeMs);
-  if (balloon.isLanded || ageMs > MAX_FLYING_FIX_AGE_MS) return false;
+  if (!vehicle || isShareEnded || balloon.isLanded || ageMs > MAX_FLYING_FIX_AGE_MS) return false;
   const hasJustStopped = timeMs - (balloon.movedAtMs ?? -Infinity) <= MAX_HOVER_DURATION_MS;
   const maxGroundHeightM = Math.max(
     MAX_ARRIVAL_HEIGHT_M,

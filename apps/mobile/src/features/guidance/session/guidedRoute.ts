@@ -33,6 +33,8 @@ export interface GuidedRoute {
   end: RoutePoint;
 }
 
+const MIN_BEARING_LENGTH_M = 0.5;
+
 function createSegments({ geometry }: Route): Segment[] {
   const segments: Segment[] = [];
   let start: LatLon | undefined;
@@ -56,6 +58,15 @@ function createSegments({ geometry }: Route): Segment[] {
     start = end;
   }
   return segments;
+}
+
+/** A route that starts on a junction has a first segment too short to have a bearing. */
+function fillBearings(segments: Segment[]): void {
+  let nextBearingDeg: number | undefined;
+  for (const segment of [...segments].reverse()) {
+    if (segment.lengthM >= MIN_BEARING_LENGTH_M) nextBearingDeg = segment.bearingDeg;
+    else segment.bearingDeg = nextBearingDeg ?? segment.bearingDeg;
+  }
 }
 
 /** Spreads each maneuver's duration over its segments, in proportion to their lengths. */
@@ -85,6 +96,7 @@ export function createGuidedRoute(route: Route): GuidedRoute {
   if (!firstSegment || !lastSegment) {
     throw new Error(`route.geometry needs at least 2 positions, received ${route.geometry.length}`);
   }
+  fillBearings(segments);
   assignTimes(segments, route);
   markRestrictions(segments, route);
   const start = getPointOnSegment(firstSegment, 0);

@@ -37,7 +37,7 @@ export interface PendingRequest {
   junction: RoutePoint | null;
 }
 
-export interface Failure {
+interface Failure {
   cause: FailureCause;
   attemptCount: number;
   retryAtMs: number;

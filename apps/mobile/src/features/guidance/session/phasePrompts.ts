@@ -7,6 +7,8 @@ import type { GuidedSession } from './navSession';
 import { getPhase, type Phase } from './phase';
 import type { Prompt } from './stepPrompts';
 
+const MIN_APPROACH_TIME_S = 10;
+
 function createAnnouncement(
   { vehicle, balloon, guidance }: GuidedSession,
   phase: Exclude<Phase, 'drive'>,
@@ -31,6 +33,13 @@ function createAnnouncement(
   }
 }
 
+/** The vehicle would be on the route before the sentence ends. */
+function isAboutToJoin({ vehicle, guidance }: GuidedSession): boolean {
+  return (
+    getDistanceM(vehicle, guidance.guidedRoute.start.point) < vehicle.speedMs * MIN_APPROACH_TIME_S
+  );
+}
+
 /** Announces each phase other than `drive` once, until the driver gets a step to drive again. */
 export function getPhasePrompt(session: GuidedSession, timeMs: number): Prompt | null {
   const phase = isOverhead(session.balloon, session.vehicle)
@@ -38,6 +47,7 @@ export function getPhasePrompt(session: GuidedSession, timeMs: number): Prompt |
     : getPhase(session, timeMs);
   const { announcedPhases } = session.voice;
   if (phase === 'drive' || announcedPhases.includes(phase)) return null;
+  if (phase === 'approach' && isAboutToJoin(session)) return null;
   // "Overhead" already tells the crew that the balloon is still flying.
   const coveredPhases: Phase[] = phase === 'overhead' ? ['overhead', 'wait'] : [phase];
   return {

@@ -57,7 +57,7 @@ function getProjectedDistanceM(segment: Segment, point: LatLon): number {
 }
 
 /** From 0 to 180; 0 unless the vehicle is driving. */
-export function getHeadingErrorDeg(vehicle: Vehicle, segment: Segment): number {
+function getHeadingErrorDeg(vehicle: Vehicle, segment: Segment): number {
   const headingDeg = getDrivingHeadingDeg(vehicle);
   return headingDeg === null ? 0 : Math.abs(getTurnAngleDeg(headingDeg, segment.bearingDeg));
 }

@@ -118,7 +118,7 @@ function isHeadingForStep(
 
 /** The prompt for the next step, if one is due and has not been spoken. */
 export function getStepPrompt(session: GuidedSession, timeMs: number): StepPrompt | null {
-  const { voice, vehicle, balloon } = session;
+  const { voice } = session;
   const { guidedRoute, progress } = session.guidance;
   const [step, nextStep] = guidedRoute.steps.slice(progress.stepIndex, progress.stepIndex + 2);
   if (!step || !isHeadingForStep(session, step)) return null;
@@ -141,7 +141,7 @@ export function getStepPrompt(session: GuidedSession, timeMs: number): StepPromp
   });
   // Under a flying balloon, the route's end moves on before the vehicle gets there.
   const isAnnounced = ({ maneuver }: Step): boolean =>
-    maneuver.type !== 'arrive' || !isFlying(balloon, vehicle, timeMs);
+    maneuver.type !== 'arrive' || !isFlying(session, timeMs);
   if (!isAnnounced(step) || distanceM > MAX_PREVIEW_DISTANCE_M) {
     return voice.needsIntroduction ? createPrompt({ kind: 'followRoute', distanceM }) : null;
   }
