@@ -3,7 +3,7 @@ import { applyDecorators, HttpStatus } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
 import { z } from 'zod';
 
-export const apiErrorSchema = z
+const apiErrorSchema = z
   .object({
     code: z.enum([
       'invalid_request',

@@ -61,7 +61,7 @@ export class SharesGateway implements OnGatewayInit, BeforeApplicationShutdown {
       .map((room) => room.slice(ROOM_PREFIX.length));
   }
 
-  /** Plain listeners: `@SubscribeMessage` keeps about 20 KB of RxJS operators for each socket. */
+  /** Plain listeners: the RxJS pipelines of `@SubscribeMessage` nearly double a socket's memory. */
   private listenToViewer(socket: Socket): void {
     let pendingJoinCount = 0;
     socket.on('join', async (message: unknown, acknowledge: unknown) => {
