@@ -76,6 +76,14 @@ describe('turns', () => {
     expect(getSummaries(ways, [400, 0])).toEqual(['turn right']);
   });
 
+  it('announces joining a main road at a shallow angle', () => {
+    const ways = [
+      createWay({ highway: 'residential' }, '0,-500 0,0'),
+      createRoad('-300,-400 0,0 300,400'),
+    ];
+    expect(getSummaries(ways, [300, 400])).toEqual(['turn slightRight']);
+  });
+
   it('announces two turns across a median as one U-turn', () => {
     const tags = { name: 'Allee', oneway: 'yes' };
     const ways = [
@@ -126,6 +134,11 @@ describe('unnamed tracks', () => {
     expect(getSummaries(ways, [0, 500])).toEqual(['fork slightLeft']);
   });
 
+  it('announces an oblique T-junction', () => {
+    const ways = [approach, createTrack('-300,-400 0,0 300,400')];
+    expect(getSummaries(ways, [300, 400])).toEqual(['turn slightRight']);
+  });
+
   it('announces a T-junction', () => {
     expect(getSummaries([approach, createTrack('-500,0 0,0 500,0')], [500, 0])).toEqual([
       'turn right',
@@ -134,6 +147,11 @@ describe('unnamed tracks', () => {
 
   it('announces going straight at a crossroads', () => {
     const ways = [approach, createTrack('0,0 0,500'), createTrack('-500,0 0,0 500,0')];
+    expect(getSummaries(ways, [0, 500])).toEqual(['turn straight']);
+  });
+
+  it('announces going straight across a road', () => {
+    const ways = [approach, createTrack('0,0 0,500'), createRoad('-500,0 0,0 500,0')];
     expect(getSummaries(ways, [0, 500])).toEqual(['turn straight']);
   });
 
@@ -172,8 +190,10 @@ describe('motorways', () => {
     ]);
   });
 
-  it('names a motorway by its number', () => {
-    expect(getManeuvers({ ways }, [1400, 4400])[1].text).toBe('Merge onto A 5');
+  it('names a ramp after the number of its motorway', () => {
+    expect(getManeuvers({ ways }, [1400, 4400])[0].text).toBe(
+      'Take the ramp on the right onto A 5',
+    );
   });
 });
 
@@ -225,7 +245,7 @@ describe('warnings', () => {
     [road, { ford: 'yes' }, ['ford']],
     [{ ...road, ford: 'yes' }, { ford: 'yes' }, ['ford']],
     [{ ...road, access: 'forestry' }, { access: 'forestry' }, ['restrictedAccess']],
-    [{ route: 'ferry', motorcar: 'yes' }, undefined, ['ferry']],
+    [{ route: 'ferry', motorcar: 'yes' }, undefined, ['ferry', 'turn']],
   ])('for a way %j with a node %j are %j', (tags, nodeTags, expectedTypes) => {
     const maneuvers = getManeuvers(createShortcutFixture(tags, { nodeTags }), EAST_END, WEST_END);
     expect(maneuvers.map(({ type }) => type)).toEqual(expectedTypes);

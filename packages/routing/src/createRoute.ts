@@ -28,7 +28,7 @@ export function createRoute(data: RegionData, path: Path, target: LatLon): Route
   const { requiresUTurn } = path.origin;
   return {
     geometry,
-    maneuvers: createManeuvers(data, { steps, distanceM, durationS, requiresUTurn }),
+    maneuvers: createManeuvers(data, { steps, geometry, distanceM, durationS, requiresUTurn }),
     distanceM,
     durationS,
     targetLat: target.lat,

@@ -79,7 +79,7 @@ export interface Maneuver {
   direction: TurnDirection;
   /** Kind of the way that follows the maneuver. */
   wayKind: WayKind;
-  /** Name or road number of the way that follows the maneuver. */
+  /** Name or road number of the way that follows the maneuver; for a ramp, of the road after it. */
   wayName?: string;
   /** Set for `roundabout`; counts from 1. */
   exitNumber?: number;

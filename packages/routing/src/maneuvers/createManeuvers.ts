@@ -5,22 +5,15 @@ import type { RegionData } from '../storage/regionData.js';
 import { getInstructionText } from './instructionText.js';
 import { getJunction } from './junction.js';
 import { findRoundaboutExit, getRoundaboutAction } from './roundabouts.js';
-import { type Action, createUTurn, getWayKind, type Step } from './step.js';
+import { type Action, createUTurn, getWayKind, type Itinerary, type Step } from './step.js';
 import { getTurnAction } from './turns.js';
 import { getWarnings } from './warnings.js';
 
-export interface Itinerary {
-  steps: Step[];
-  distanceM: number;
-  durationS: number;
-  requiresUTurn: boolean;
-}
-
-/** An action at the start of `step`. `wayLink` is the way that the instruction names. */
+/** An action at the start of `step`. `wayStepIndex` is the step on the way that follows it. */
 interface Instruction {
   action: Action;
   step: Step;
-  wayLink: Link;
+  wayStepIndex: number;
 }
 
 /** Two turns within this distance that reverse the direction cross a dual carriageway's median. */
@@ -29,10 +22,10 @@ const MIN_U_TURN_ANGLE_DEG = 150;
 
 export function createManeuvers(data: RegionData, itinerary: Itinerary): Maneuver[] {
   const instructions = createInstructions(data, itinerary);
-  return instructions.map(({ action, step, wayLink }, index) => {
+  return instructions.map(({ action, step, wayStepIndex }, index) => {
     const nextStep = index + 1 < instructions.length ? instructions[index + 1].step : step;
-    const wayKind = getWayKind(wayLink.wayType);
-    const wayName = data.edges.getName(getEdge(wayLink.directedEdge));
+    const wayKind = getWayKind(itinerary.steps[wayStepIndex].link.wayType);
+    const wayName = getWayName(data, itinerary.steps, wayStepIndex);
     const maneuver: Maneuver = {
       type: action.type,
       text: getInstructionText(action, wayKind, wayName),
@@ -47,38 +40,45 @@ export function createManeuvers(data: RegionData, itinerary: Itinerary): Maneuve
   });
 }
 
+/** Signs at a ramp name the road that it leads to. */
+function getWayName(data: RegionData, steps: Step[], stepIndex: number): string {
+  let index = stepIndex;
+  while (index < steps.length - 1 && steps[index].link.wayType.isRamp) index++;
+  return data.edges.getName(getEdge(steps[index].link.directedEdge));
+}
+
 function createInstructions(data: RegionData, itinerary: Itinerary): Instruction[] {
   const { steps } = itinerary;
   const instructions: Instruction[] = [];
-  function addInstruction(action: Action, step: Step, wayLink = step.link): void {
-    instructions.push({ action, step, wayLink });
+  function addInstruction(action: Action, stepIndex: number, wayStepIndex = stepIndex): void {
+    instructions.push({ action, step: steps[stepIndex], wayStepIndex });
   }
 
-  addInstruction({ type: 'depart', direction: 'straight' }, steps[0]);
-  if (itinerary.requiresUTurn) addInstruction(createUTurn(steps[0].link), steps[0]);
+  addInstruction({ type: 'depart', direction: 'straight' }, 0);
+  if (itinerary.requiresUTurn) addInstruction(createUTurn(steps[0].link), 0);
   // An instruction that spans several junctions covers the steps up to this index.
   let coveredIndex = -1;
   for (let index = 0; index < steps.length; index++) {
-    const step = steps[index];
+    const { link } = steps[index];
     const previousLink = index > 0 ? steps[index - 1].link : null;
-    if (step.link.wayType.isRoundabout && !previousLink?.wayType.isRoundabout) {
+    if (link.wayType.isRoundabout && !previousLink?.wayType.isRoundabout) {
       coveredIndex = findRoundaboutExit(steps, index);
       if (coveredIndex < steps.length) {
-        const action = getRoundaboutAction(data, steps, index, coveredIndex);
-        addInstruction(action, step, steps[coveredIndex].link);
+        addInstruction(
+          getRoundaboutAction(data, itinerary, index, coveredIndex),
+          index,
+          coveredIndex,
+        );
       }
     } else if (previousLink && index > coveredIndex) {
-      const action = getJunctionAction(data, previousLink, step.link);
-      const uTurnEndIndex = action?.type === 'turn' ? findUTurnEnd(data, steps, index) : -1;
-      if (uTurnEndIndex >= 0) {
-        coveredIndex = uTurnEndIndex;
-        addInstruction(createUTurn(step.link), step, steps[coveredIndex].link);
-      } else if (action) addInstruction(action, step);
+      const action = getJunctionAction(data, previousLink, link);
+      coveredIndex = action?.type === 'turn' ? findUTurnEnd(data, steps, index) : -1;
+      if (coveredIndex >= 0) addInstruction(createUTurn(link), index, coveredIndex);
+      else if (action) addInstruction(action, index);
     }
-    for (const warning of getWarnings(previousLink, step.link)) addInstruction(warning, step);
+    for (const warning of getWarnings(previousLink, link)) addInstruction(warning, index);
   }
-  addInstruction({ type: 'arrive', direction: 'straight' }, getArrivalStep(itinerary));
-  return instructions;
+  return [...instructions, createArrival(itinerary)];
 }
 
 function getJunctionAction(data: RegionData, approach: Link, exit: Link): Action | null {
@@ -90,6 +90,7 @@ function getJunctionAction(data: RegionData, approach: Link, exit: Link): Action
   }
   const isJunction = getLinkCount(data, approach.headNode) > 2;
   const action = isJunction ? getTurnAction(data.edges, getJunction(data, approach, exit)) : null;
+  if (fromClass === 'ferry') return action ?? { type: 'turn', direction: 'straight' };
   // A turn onto a track says so through its `wayKind`.
   if (action || toClass !== 'track' || fromClass === 'track') return action;
   return { type: 'trackBegins', direction: 'straight' };
@@ -111,8 +112,19 @@ function findUTurnEnd(data: RegionData, steps: Step[], index: number): number {
   return -1;
 }
 
-/** A step of length 0 at the end of the route. */
-function getArrivalStep({ steps, distanceM, durationS }: Itinerary): Step {
-  const { link, endIndex } = steps[steps.length - 1];
-  return { link, startIndex: endIndex, endIndex, startDistanceM: distanceM, startTimeS: durationS };
+/** Its step has the length 0. */
+function createArrival({ steps, distanceM, durationS }: Itinerary): Instruction {
+  const wayStepIndex = steps.length - 1;
+  const { link, endIndex } = steps[wayStepIndex];
+  return {
+    action: { type: 'arrive', direction: 'straight' },
+    step: {
+      link,
+      startIndex: endIndex,
+      endIndex,
+      startDistanceM: distanceM,
+      startTimeS: durationS,
+    },
+    wayStepIndex,
+  };
 }

@@ -1,7 +1,20 @@
-import { getTurnAngleDeg } from '../geometry.js';
+import { getBearingDeg, getDistanceM, getTurnAngleDeg, toLatLon } from '../geometry.js';
+import type { Position } from '../route.js';
 import type { RegionData } from '../storage/regionData.js';
 import { type Branch, getJunction, isEnterable } from './junction.js';
-import { type Action, getTurnDirection, isLeftHandTraffic, type Step } from './step.js';
+import {
+  type Action,
+  getTurnDirection,
+  isLeftHandTraffic,
+  type Itinerary,
+  type Step,
+} from './step.js';
+
+/** Entries and exits curve toward the ring, so their bearings are measured over this distance. */
+const ARM_LENGTH_M = 80;
+const MAX_STRAIGHT_EXIT_DEG = 35;
+/** An exit at this angle leads back, after nearly a full circle. */
+const MIN_REVERSAL_ANGLE_DEG = 150;
 
 /** The index of the first step after the roundabout, or `steps.length` if the route ends on it. */
 export function findRoundaboutExit(steps: Step[], entryIndex: number): number {
@@ -13,7 +26,7 @@ export function findRoundaboutExit(steps: Step[], entryIndex: number): number {
 /** `entryIndex` is the first step on the roundabout; it is 0 for a route that starts there. */
 export function getRoundaboutAction(
   data: RegionData,
-  steps: Step[],
+  { steps, geometry }: Itinerary,
   entryIndex: number,
   exitIndex: number,
 ): Action {
@@ -22,9 +35,18 @@ export function getRoundaboutAction(
     const { otherBranches } = getJunction(data, steps[index - 1].link, steps[index].link);
     if (otherBranches.some(isCountedExit)) exitNumber++;
   }
-  const isClockwise = isLeftHandTraffic(steps[entryIndex].link);
-  const angleDeg = getExitAngleDeg(data, steps, entryIndex, exitIndex, isClockwise);
-  return { type: 'roundabout', direction: getTurnDirection(angleDeg), exitNumber, isClockwise };
+  const entry = steps[entryIndex];
+  const approachBearingDeg =
+    entryIndex === 0
+      ? entry.link.bearingDeg
+      : getArmBearingDeg(geometry, entry.startIndex, -1) + 180;
+  const exitBearingDeg = getArmBearingDeg(geometry, steps[exitIndex].startIndex, 1);
+  const isClockwise = isLeftHandTraffic(entry.link);
+  const direction = getExitDirection(
+    getTurnAngleDeg(approachBearingDeg, exitBearingDeg),
+    isClockwise,
+  );
+  return { type: 'roundabout', direction, exitNumber, isClockwise };
 }
 
 /** Signs at a roundabout do not count driveways. */
@@ -33,26 +55,18 @@ function isCountedExit(branch: Branch): boolean {
   return isEnterable(branch) && !isRoundabout && !isDriveway;
 }
 
-/** Entries and exits curve toward the ring, which turns the angle between them by about this. */
-const FLARE_ANGLE_DEG = 20;
-/** An exit this far around the ring leads back, whichever way the bearings differ. */
-const MIN_REVERSAL_ANGLE_DEG = 150;
+/** The bearing from a position to one farther along the route (`step` 1) or back along it (-1). */
+function getArmBearingDeg(geometry: Position[], startIndex: number, step: 1 | -1): number {
+  const start = toLatLon(geometry[startIndex]);
+  let end = start;
+  for (let index = startIndex + step; index >= 0 && index < geometry.length; index += step) {
+    end = toLatLon(geometry[index]);
+    if (getDistanceM(start, end) >= ARM_LENGTH_M) break;
+  }
+  return getBearingDeg(start, end);
+}
 
-function getExitAngleDeg(
-  data: RegionData,
-  steps: Step[],
-  entryIndex: number,
-  exitIndex: number,
-  isClockwise: boolean,
-): number {
-  const approachIndex = Math.max(entryIndex, 1);
-  const { approachBearingDeg } = getJunction(
-    data,
-    steps[approachIndex - 1].link,
-    steps[approachIndex].link,
-  );
-  const ringSign = isClockwise ? 1 : -1;
-  const angleDeg = getTurnAngleDeg(approachBearingDeg, steps[exitIndex].link.bearingDeg);
-  if (Math.abs(angleDeg) >= MIN_REVERSAL_ANGLE_DEG) return ringSign * 180;
-  return Math.abs(angleDeg) <= 2 * FLARE_ANGLE_DEG ? 0 : angleDeg;
+function getExitDirection(angleDeg: number, isClockwise: boolean): Action['direction'] {
+  if (Math.abs(angleDeg) >= MIN_REVERSAL_ANGLE_DEG) return isClockwise ? 'sharpRight' : 'sharpLeft';
+  return Math.abs(angleDeg) <= MAX_STRAIGHT_EXIT_DEG ? 'straight' : getTurnDirection(angleDeg);
 }

@@ -1,5 +1,5 @@
 import type { Access, WayType } from '../format/header.js';
-import type { AccessRestriction, Maneuver, TurnDirection, WayKind } from '../route.js';
+import type { AccessRestriction, Maneuver, Position, TurnDirection, WayKind } from '../route.js';
 import type { Link } from '../storage/links.js';
 
 /** A leg of a route, with its position in the route's geometry, distance and time. */
@@ -9,6 +9,15 @@ export interface Step {
   endIndex: number;
   startDistanceM: number;
   startTimeS: number;
+}
+
+export interface Itinerary {
+  steps: Step[];
+  geometry: Position[];
+  distanceM: number;
+  durationS: number;
+  /** Whether the route starts against the vehicle's heading. */
+  requiresUTurn: boolean;
 }
 
 /** The part of a maneuver that says what to do. */

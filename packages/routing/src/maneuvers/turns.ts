@@ -1,4 +1,5 @@
 import type { RoadClass, WayType } from '../format/header.js';
+import { getTurnAngleDeg } from '../geometry.js';
 import type { TurnDirection } from '../route.js';
 import { getEdge, type Link } from '../storage/links.js';
 import type { PolylineSection } from '../storage/polylineSection.js';
@@ -28,10 +29,12 @@ const DRIVEWAY_IMPORTANCE = 0;
 
 /** A branch competes with the exit unless it turns more by at least this angle. */
 const COMPETITION_MARGIN_DEG = 30;
+const RAMP_COMPETITION_MARGIN_DEG = 45;
 /** Tracks have no signs or markings, so the exit must be straighter by more. */
 const TRACK_COMPETITION_MARGIN_DEG = 55;
 /** Branches that turn more than this are side roads, not the tines of a fork. */
-const MAX_FORK_ANGLE_DEG = 65;
+const MAX_FORK_ANGLE_DEG = 55;
+const NOTICEABLE_ANGLE_DEG = 12;
 
 /** What the driver must be told at a junction, or null if the way on is obvious. */
 export function getTurnAction(edges: PolylineSection, junction: Junction): Action | null {
@@ -63,34 +66,65 @@ function getRampAction(junction: Junction): Action | null {
   return null;
 }
 
+/** A turn is silent only where the road bends past lesser ways that do not look like the way on. */
 function getActionForTurn(edges: PolylineSection, junction: Junction): Action | null {
   const { approach, exit, otherBranches } = junction;
-  const importance = getImportance(exit.link.wayType);
-  const isOnlyBend =
-    isSameRoad(edges, approach, exit.link) &&
-    otherBranches.every((branch) => {
-      const branchImportance = getImportance(branch.link.wayType);
-      const isStraighterRoad =
-        branchImportance > IMPORTANCE.service && Math.abs(branch.angleDeg) <= MAX_SLIGHT_ANGLE_DEG;
-      return branchImportance < importance && !(isStraighterRoad && isEnterable(branch));
-    });
+  const isNegligible = (branch: Branch): boolean =>
+    getImportance(branch.link.wayType) < getImportance(exit.link.wayType) &&
+    !(
+      isRoad(branch) &&
+      isEnterable(branch) &&
+      getExtraAngleDeg(exit, branch) < COMPETITION_MARGIN_DEG
+    );
+  const isOnlyBend = isSameRoad(edges, approach, exit.link) && otherBranches.every(isNegligible);
   return isOnlyBend ? null : { type: 'turn', direction: getTurnDirection(exit.angleDeg) };
 }
 
 function getActionForStraight(edges: PolylineSection, junction: Junction): Action | null {
-  const { approach, exit } = junction;
+  const { angleDeg } = junction.exit;
   const choices = junction.otherBranches.filter(isEnterable);
   const competitors = choices.filter((branch) => isCompetitor(edges, junction, branch));
   if (competitors.some((branch) => Math.abs(branch.angleDeg) <= MAX_FORK_ANGLE_DEG)) {
-    return { type: 'fork', direction: getForkDirection(exit.angleDeg, competitors) };
+    return { type: 'fork', direction: getForkDirection(angleDeg, competitors) };
   }
+  const isAnnounced =
+    competitors.length > 0 ||
+    leavesMainRoad(junction, choices) ||
+    joinsMainRoad(junction, choices) ||
+    isCrossroadsOnTrack(junction, choices);
+  return isAnnounced ? { type: 'turn', direction: getTurnDirection(angleDeg) } : null;
+}
+
+function leavesMainRoad({ approach, exit }: Junction, choices: Branch[]): boolean {
   const importance = getImportance(approach.wayType);
-  const leavesMainRoad =
+  return (
     importance > getImportance(exit.link.wayType) &&
     !approach.wayType.isRamp &&
-    choices.some(({ link }) => getImportance(link.wayType) >= importance && !link.wayType.isRamp);
-  const isAnnounced = competitors.length > 0 || leavesMainRoad || isTrackCrossroads(junction);
-  return isAnnounced ? { type: 'turn', direction: getTurnDirection(exit.angleDeg) } : null;
+    choices.some(({ link }) => getImportance(link.wayType) >= importance && !link.wayType.isRamp)
+  );
+}
+
+/** The driver gives way at an oblique T-junction, and has to know which side to take. */
+function joinsMainRoad({ approach, exit }: Junction, choices: Branch[]): boolean {
+  const importance = getImportance(approach.wayType);
+  const importanceGain = getImportance(exit.link.wayType) - importance;
+  const isStraight = Math.abs(exit.angleDeg) <= MAX_STRAIGHT_ANGLE_DEG;
+  const leavesTrack = approach.wayType.roadClass === 'track' && importanceGain > 0;
+  if (importanceGain < 0 || (isStraight && !leavesTrack)) return false;
+  return choices.some(({ link, angleDeg }) => {
+    const isInLineWithExit =
+      Math.abs(getTurnAngleDeg(exit.angleDeg + 180, angleDeg)) <= MAX_STRAIGHT_ANGLE_DEG;
+    const branchGain = getImportance(link.wayType) - importance;
+    return (importanceGain > 0 && branchGain > 0) || (branchGain >= 0 && isInLineWithExit);
+  });
+}
+
+/** A track is never the through road of a crossroads. */
+function isCrossroadsOnTrack({ approach }: Junction, choices: Branch[]): boolean {
+  return (
+    approach.wayType.roadClass === 'track' &&
+    choices.filter(({ link }) => !link.wayType.isDriveway).length > 1
+  );
 }
 
 /** Whether a driver who hears nothing could take `branch` for the way on. */
@@ -98,38 +132,35 @@ function isCompetitor(edges: PolylineSection, junction: Junction, branch: Branch
   const { approach, exit } = junction;
   const exitType = exit.link.wayType;
   const branchType = branch.link.wayType;
-  const extraAngleDeg = Math.abs(branch.angleDeg) - Math.abs(exit.angleDeg);
+  const extraAngleDeg = getExtraAngleDeg(exit, branch);
   if (exitType.roadClass === 'track') {
     return !branchType.isDriveway && extraAngleDeg < TRACK_COMPETITION_MARGIN_DEG;
   }
-  if (extraAngleDeg >= COMPETITION_MARGIN_DEG && !(exitType.isRamp && extraAngleDeg < 45)) {
-    return false;
-  }
-  if (exitType.isRamp) return getImportance(branchType) > IMPORTANCE.service;
+  if (exitType.isRamp) return isRoad(branch) && extraAngleDeg < RAMP_COMPETITION_MARGIN_DEG;
+  if (extraAngleDeg >= COMPETITION_MARGIN_DEG) return false;
   if (branchType.isRamp && !approach.wayType.isRamp) return false;
   const importanceLead = getImportance(exitType) - getImportance(branchType);
   if (importanceLead > 0) {
-    // A lesser road competes only where the route leaves its own road and is not the straightest.
-    const isRoad = getImportance(branchType) > IMPORTANCE.service;
-    return isRoad && extraAngleDeg < 0 && !isSameRoad(edges, approach, exit.link);
+    // A lesser road competes only where it is the straighter one.
+    const marginDeg = isSameRoad(edges, approach, exit.link) ? NOTICEABLE_ANGLE_DEG : 0;
+    return isRoad(branch) && extraAngleDeg < -marginDeg;
   }
   const staysOnNamedRoad =
     importanceLead === 0 &&
     Math.abs(exit.angleDeg) <= MAX_STRAIGHT_ANGLE_DEG &&
-    extraAngleDeg > MAX_STRAIGHT_ANGLE_DEG / 2 &&
+    extraAngleDeg > NOTICEABLE_ANGLE_DEG &&
     hasSameName(edges, approach, exit.link) &&
     !hasSameName(edges, approach, branch.link);
   return !staysOnNamedRoad;
 }
 
-/** Where tracks cross, none of them is the through road. */
-function isTrackCrossroads({ approach, exit, otherBranches }: Junction): boolean {
-  const isTrack = (link: Link): boolean => link.wayType.roadClass === 'track';
-  return (
-    isTrack(approach) &&
-    isTrack(exit.link) &&
-    otherBranches.filter((branch) => isEnterable(branch) && isTrack(branch.link)).length > 1
-  );
+/** How much more `branch` turns than the exit does. */
+function getExtraAngleDeg(exit: Branch, branch: Branch): number {
+  return Math.abs(branch.angleDeg) - Math.abs(exit.angleDeg);
+}
+
+function isRoad({ link }: Branch): boolean {
+  return getImportance(link.wayType) > IMPORTANCE.service;
 }
 
 /** The side on which the exit lies among `branches`. */
