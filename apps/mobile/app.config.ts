@@ -48,6 +48,8 @@ function createAndroidConfig(settings: BuildSettings): ExpoConfig['android'] {
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
     blockedPermissions: [
+      // From expo-audio, which the app uses on iOS only.
+      'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',

@@ -13,8 +13,6 @@ import { Resvg } from '@resvg/resvg-js';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../assets');
 const CANVAS_SIZE = 1024;
-/** Longer than any spoken prompt. */
-const SILENCE_DURATION_S = 15;
 
 const DAWN_PALETTE = {
   envelope: '#FFFFFF',
@@ -66,26 +64,6 @@ function writePng(fileName: string, content: string, size = CANVAS_SIZE): void {
   writeFileSync(path.join(ASSET_DIRECTORY, fileName), image.asPng());
 }
 
-/** Mono 8-bit PCM, in which 128 is silence. */
-function createSilentWav(): Buffer {
-  const sampleRate = 8_000;
-  const headerSize = 44;
-  const wav = Buffer.alloc(headerSize + sampleRate * SILENCE_DURATION_S, 128);
-  wav.write('RIFF', 0);
-  wav.writeUInt32LE(wav.length - 8, 4);
-  wav.write('WAVEfmt ', 8);
-  wav.writeUInt32LE(16, 16); // format chunk size
-  wav.writeUInt16LE(1, 20); // PCM
-  wav.writeUInt16LE(1, 22); // channel count
-  wav.writeUInt32LE(sampleRate, 24);
-  wav.writeUInt32LE(sampleRate, 28); // bytes per second
-  wav.writeUInt16LE(1, 32); // bytes per frame
-  wav.writeUInt16LE(8, 34); // bits per sample
-  wav.write('data', 36);
-  wav.writeUInt32LE(wav.length - headerSize, 40);
-  return wav;
-}
-
 writePng('icon.png', drawDawn(840) + drawBalloon(DAWN_PALETTE, 720));
 writePng('icon-dark.png', drawBalloon(NIGHT_PALETTE, 720));
 // Android shows only the middle two thirds of an adaptive icon.
@@ -94,4 +72,3 @@ writePng('adaptive-foreground.png', drawBalloon(DAWN_PALETTE, 480));
 writePng('adaptive-monochrome.png', drawSilhouette(480));
 writePng('splash.png', drawBalloon(SPLASH_PALETTE, 860));
 writePng('notification-icon.png', drawSilhouette(CANVAS_SIZE), 96);
-writeFileSync(path.join(ASSET_DIRECTORY, 'silence.wav'), createSilentWav());

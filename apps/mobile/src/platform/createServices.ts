@@ -1,9 +1,10 @@
-import { systemClock } from '@downwind/core';
 import { createShareSocketFactory } from '@downwind/core/socket';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import type { Services } from '../services/Services';
+import { createBackgroundClock } from './backgroundClock';
 import type { BuildSettings } from './buildSettings';
 import { clipboard } from './clipboard';
 import { createExpoDevice } from './expoDevice';
@@ -17,6 +18,7 @@ import {
 import { createMapboxRenderer } from './mapbox/createMapboxRenderer';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
+import { createAndroidSpeechOutput } from './speech/androidSpeechOutput';
 import { createExpoSpeechOutput } from './speech/expoSpeechOutput';
 
 /** The SDK needs a non-empty token. Mapbox refuses this one, which leaves the offline map. */
@@ -31,15 +33,17 @@ export function createServices(): Services & { locationProvider: ExpoLocationPro
   const { version, extra } = Constants.expoConfig ?? {};
   if (!version || !extra) throw new Error('The embedded app configuration has no version or extra');
   const { apiUrl, mapboxAccessToken, bundledPackage } = extra as BuildSettings;
+  const clock = createBackgroundClock();
 
   return {
     apiUrl,
     appVersion: version,
-    clock: systemClock,
+    clock,
     fetch,
     createShareSocket: createShareSocketFactory(apiUrl),
-    locationProvider: createExpoLocationProvider(logError),
-    speechOutput: createExpoSpeechOutput(logError),
+    locationProvider: createExpoLocationProvider({ logError, onUpdate: clock.runDueTimers }),
+    speechOutput:
+      Platform.OS === 'android' ? createAndroidSpeechOutput() : createExpoSpeechOutput(logError),
     storage: AsyncStorage,
     secureStorage,
     flightPathFile,

@@ -18,6 +18,9 @@ const mockTaskManager = Object.assign(new globalThis.expo.NativeModule(), {
 });
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('../../src/platform/speech/androidSpeechOutput', () => ({
+  createAndroidSpeechOutput: () => mockPhone.speechOutput,
+}));
 jest.mock('expo-location/build/ExpoLocation', () => mockNativeLocation);
 jest.mock('expo-task-manager/build/ExpoTaskManager', () => mockTaskManager);
 jest.mock(
@@ -33,6 +36,18 @@ jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
 jest.mock('@react-native-async-storage/async-storage', () => mockPhone.storage);
 jest.mock('@rnmapbox/maps', () => ({}));
 
+/** Resolves when the app reports the execution as finished. */
+function executeTask(eventId: string, locations: object[]) {
+  return new Promise((resolve) => {
+    mockTaskManager.notifyTaskFinishedAsync.mockImplementation(resolve);
+    mockTaskManager.emit(mockTaskManager.EVENT_NAME, {
+      data: { locations },
+      error: null,
+      executionInfo: { eventId, taskName: TASK_NAME },
+    });
+  });
+}
+
 /** Loads index.ts as the system does after process death, and mounts nothing. */
 async function runTaskInNewProcess() {
   const timeMs = mockPhone.clock.getTimeMs();
@@ -44,14 +59,10 @@ async function runTaskInNewProcess() {
   globalThis.fetch = mockPhone.fetch;
   jest.requireActual('../../index');
 
-  await new Promise((resolve) => {
-    mockTaskManager.notifyTaskFinishedAsync.mockImplementation(resolve);
-    mockTaskManager.emit(mockTaskManager.EVENT_NAME, {
-      data: { locations: [createNativeFix({}, timeMs)] },
-      error: null,
-      executionInfo: { eventId: '1', taskName: TASK_NAME },
-    });
-  });
+  // On Android the first execution stays unfinished, which keeps the runtime.
+  void executeTask('1', []);
+  await flushPromises();
+  await executeTask('2', [createNativeFix({}, timeMs)]);
 }
 
 beforeEach(() => {

@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 
 import {
   createExpoLocationProvider,
@@ -6,7 +6,7 @@ import {
 } from '../../src/platform/location/expoLocationProvider';
 import { flushPromises } from '../fakes/FakeClock';
 import { createNativeFix, nativeLocation } from './native/nativeLocation';
-import { itOnAndroid, itOnIos } from './platformTests';
+import { emitAppState, itOnAndroid, itOnIos } from './platformTests';
 
 jest.mock(
   'expo-location/build/ExpoLocation',
@@ -18,18 +18,32 @@ const NOTIFICATION = { title: 'Sharing', body: 'Tap to open' };
 const executionInfo = { eventId: '1', taskName: LOCATION_TASK_NAME };
 const listener = jest.fn();
 const logError = jest.fn();
+const onUpdate = jest.fn();
 let provider: ReturnType<typeof createExpoLocationProvider>;
 
 function executeTask(...locations: ReturnType<typeof createNativeFix>[]) {
   return provider.executeTask({ data: { locations }, error: null, executionInfo });
 }
 
+function createProvider(initialState: 'active' | 'background') {
+  AppState.currentState = initialState;
+  provider = createExpoLocationProvider({ logError, onUpdate });
+  provider.setListener(listener);
+}
+
+async function lockScreen() {
+  nativeLocation.pauseWatchers();
+  emitAppState('background');
+  await flushPromises();
+}
+
 beforeEach(() => {
   nativeLocation.reset();
+  jest.mocked(AppState.addEventListener).mockClear();
   listener.mockReset();
   logError.mockReset();
-  provider = createExpoLocationProvider(logError);
-  provider.setListener(listener);
+  onUpdate.mockReset();
+  createProvider('active');
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -126,6 +140,35 @@ describe('watcher', () => {
     nativeLocation.emitLocation(createNativeFix({}, 2_000));
     expect(listener).toHaveBeenCalledTimes(2);
   });
+
+  itOnAndroid('delivers with the screen locked while the task is registered', async () => {
+    await provider.startWatching();
+    await provider.startBackgroundUpdates(NOTIFICATION);
+    await lockScreen();
+    nativeLocation.emitLocation(createNativeFix());
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  itOnAndroid('stays paused with the screen locked when no task is registered', async () => {
+    await provider.startWatching();
+    await lockScreen();
+    nativeLocation.emitLocation(createNativeFix());
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  itOnAndroid('stops after it was renewed in the background', async () => {
+    await provider.startWatching();
+    await provider.startBackgroundUpdates(NOTIFICATION);
+    await lockScreen();
+    await provider.stopWatching();
+    expect(nativeLocation.watchers.size).toBe(0);
+  });
+
+  it('reports each delivery, which drives the timers', async () => {
+    await provider.startWatching();
+    nativeLocation.emitLocation(createNativeFix());
+    expect(onUpdate).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('background task', () => {
@@ -179,5 +222,40 @@ describe('background task', () => {
     });
     expect(logError).toHaveBeenCalledWith(new Error('Location task failed: kCLErrorDomain'));
     expect(listener).toHaveBeenCalledWith([]);
+  });
+});
+
+describe('process started for the task', () => {
+  const onFinished = jest.fn();
+
+  beforeEach(async () => {
+    onFinished.mockReset();
+    createProvider('background');
+    void executeTask(createNativeFix()).then(onFinished);
+    await flushPromises();
+  });
+
+  itOnAndroid('leaves the first execution unfinished, which keeps the runtime', () => {
+    expect(onFinished).not.toHaveBeenCalled();
+  });
+
+  itOnIos('finishes the first execution', () => {
+    expect(onFinished).toHaveBeenCalled();
+  });
+
+  it('finishes later executions', async () => {
+    await expect(executeTask(createNativeFix())).resolves.toBeUndefined();
+  });
+
+  itOnAndroid('finishes the first execution when background updates stop', async () => {
+    await provider.stopBackgroundUpdates();
+    await flushPromises();
+    expect(onFinished).toHaveBeenCalled();
+  });
+
+  itOnAndroid('finishes the first execution when the user opens the app', async () => {
+    emitAppState('active');
+    await flushPromises();
+    expect(onFinished).toHaveBeenCalled();
   });
 });

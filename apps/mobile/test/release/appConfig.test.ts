@@ -87,7 +87,6 @@ itOnAndroid('requests only the permissions that it uses', () => {
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
-    'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
   ]);
@@ -95,6 +94,7 @@ itOnAndroid('requests only the permissions that it uses', () => {
 
 itOnAndroid('removes the permissions that libraries and the template merge in', () => {
   expect(listAndroidPermissions('remove')).toEqual([
+    'MODIFY_AUDIO_SETTINGS',
     'READ_EXTERNAL_STORAGE',
     'SYSTEM_ALERT_WINDOW',
     'USE_BIOMETRIC',

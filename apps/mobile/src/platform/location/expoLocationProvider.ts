@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as Location from 'expo-location';
 import type { TaskManagerTaskBody } from 'expo-task-manager';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 
 import type {
   BackgroundNotification,
@@ -9,6 +9,7 @@ import type {
   LocationPermission,
   LocationProvider,
 } from '../../services/LocationProvider';
+import { createHeadlessRuntimeLock } from './headlessRuntimeLock';
 import { createLocationSample, type LocationOrigin } from './locationSample';
 
 export const LOCATION_TASK_NAME = 'downwind-location';
@@ -71,9 +72,17 @@ async function stopTask(): Promise<void> {
   }
 }
 
-export function createExpoLocationProvider(
-  logError: (error: unknown) => void,
-): ExpoLocationProvider {
+interface ProviderOptions {
+  logError: (error: unknown) => void;
+  /** Called for each delivery of the watcher and of the task, before the listener. */
+  onUpdate: () => void;
+}
+
+export function createExpoLocationProvider({
+  logError,
+  onUpdate,
+}: ProviderOptions): ExpoLocationProvider {
+  const runtimeLock = createHeadlessRuntimeLock();
   // Starting takes several native calls, which a later stop must not overtake.
   const watcherMutex = new Mutex();
   const taskMutex = new Mutex();
@@ -85,6 +94,7 @@ export function createExpoLocationProvider(
     locations: Location.LocationObject[],
     origin: LocationOrigin,
   ): Promise<void> {
+    onUpdate();
     await listener?.(locations.flatMap((location) => createLocationSample(location, origin) ?? []));
   }
 
@@ -109,6 +119,28 @@ export function createExpoLocationProvider(
     });
   }
 
+  function createWatcher(): Promise<Location.LocationSubscription> {
+    return Location.watchPositionAsync(UPDATE_OPTIONS, handleWatcherLocation, handleWatcherError);
+  }
+
+  /**
+   * On Android, expo-location pauses the watchers that exist when the activity pauses, but not a
+   * later one. Without it, fixes would depend on the task's jobs, which Android 16 limits by quota.
+   */
+  async function renewPausedWatcher(): Promise<void> {
+    if (!watcher || !(await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME))) return;
+    watcher.remove();
+    // If the next call rejects, `startWatching` must find no watcher.
+    watcher = undefined;
+    watcher = await createWatcher();
+  }
+
+  AppState.addEventListener('change', (state) => {
+    if (Platform.OS === 'android' && state === 'background') {
+      watcherMutex.runExclusive(renewPausedWatcher).catch(logError);
+    }
+  });
+
   return {
     getPermission,
     stopWatching,
@@ -131,16 +163,12 @@ export function createExpoLocationProvider(
 
     startWatching: () =>
       watcherMutex.runExclusive(async () => {
-        watcher ??= await Location.watchPositionAsync(
-          UPDATE_OPTIONS,
-          handleWatcherLocation,
-          handleWatcherError,
-        );
+        watcher ??= await createWatcher();
       }),
 
     startBackgroundUpdates: (notification) => taskMutex.runExclusive(() => startTask(notification)),
 
-    stopBackgroundUpdates: () => taskMutex.runExclusive(stopTask),
+    stopBackgroundUpdates: () => taskMutex.runExclusive(stopTask).finally(runtimeLock.release),
 
     async executeTask({ data, error }) {
       if (error) logError(new Error(`Location task failed: ${error.message}`));
@@ -148,6 +176,7 @@ export function createExpoLocationProvider(
       const locations = data?.locations ?? [];
       latestTaskTimestampMs = locations.at(-1)?.timestamp ?? latestTaskTimestampMs;
       await deliverLocations(locations, 'task');
+      await runtimeLock.hold();
     },
   };
 }

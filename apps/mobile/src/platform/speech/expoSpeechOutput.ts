@@ -1,14 +1,9 @@
 import * as Speech from 'expo-speech';
-import { Platform } from 'react-native';
 
 import type { SpeechOutput } from '../../services/SpeechOutput';
 import { createAudioSession } from './audioSession';
 
-/** On Android expo-speech calls `Locale(String)`, which takes a bare language code. */
-function getSpeechLanguage(languageTag: string): string {
-  return Platform.OS === 'android' ? languageTag.replace(/-.*/, '') : languageTag;
-}
-
+/** For iOS. Android uses `createAndroidSpeechOutput`. */
 export function createExpoSpeechOutput(logError: (error: unknown) => void): SpeechOutput {
   const audioSession = createAudioSession();
   /** Incremented by each `speak` and `stop`, so that an earlier call can tell it was superseded. */
@@ -27,13 +22,9 @@ export function createExpoSpeechOutput(logError: (error: unknown) => void): Spee
       await audioSession.activate().catch(logError);
       if (callId !== latestCallId) return;
       Speech.speak(text, {
-        language: getSpeechLanguage(languageTag),
+        language: languageTag,
         onDone: () => void releaseAudioSession(callId),
         onStopped: () => void releaseAudioSession(callId),
-        onError: () => {
-          logError(new Error(`Speech synthesis failed for language ${languageTag}`));
-          void releaseAudioSession(callId);
-        },
       });
     },
 

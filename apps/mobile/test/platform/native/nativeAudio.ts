@@ -17,21 +17,12 @@ class NativeSpeech extends globalThis.expo.NativeModule {
 
 export const nativeSpeech = new NativeSpeech();
 
-/** The ExpoAudio module. On Android, only `play` requests audio focus. */
+/** The ExpoAudio module. */
 export const nativeAudio = {
   mode: {},
   isActive: false,
-  hasAndroidFocus: false,
   setAudioModeAsync: async (mode: object) => void (nativeAudio.mode = mode),
-  async setIsAudioActiveAsync(isActive: boolean) {
-    nativeAudio.isActive = isActive;
-    nativeAudio.hasAndroidFocus &&= isActive;
-  },
+  setIsAudioActiveAsync: async (isActive: boolean) => void (nativeAudio.isActive = isActive),
   AudioRecorder: class {},
-  AudioPlayer: class {
-    async seekTo() {}
-    play() {
-      nativeAudio.hasAndroidFocus = nativeAudio.isActive;
-    }
-  },
+  AudioPlayer: class {},
 };

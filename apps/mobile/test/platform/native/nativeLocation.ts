@@ -9,6 +9,7 @@ class NativeLocation extends globalThis.expo.NativeModule {
   isPrecise = true;
   areServicesEnabled = true;
   watchers = new Map<number, object>();
+  pausedWatchIds = new Set<number>();
   tasks = new Map<string, object>();
 
   reset() {
@@ -17,12 +18,20 @@ class NativeLocation extends globalThis.expo.NativeModule {
     this.isPrecise = true;
     this.areServicesEnabled = true;
     this.watchers.clear();
+    this.pausedWatchIds.clear();
     this.tasks.clear();
   }
 
+  /** Android's `OnActivityEntersBackground`. */
+  pauseWatchers() {
+    this.pausedWatchIds = new Set(this.watchers.keys());
+  }
+
   emitLocation(location: object) {
-    for (const watchId of this.watchers.keys())
-      this.emit('Expo.locationChanged', { watchId, location });
+    for (const watchId of this.watchers.keys()) {
+      if (!this.pausedWatchIds.has(watchId))
+        this.emit('Expo.locationChanged', { watchId, location });
+    }
   }
 
   emitWatcherError(reason: string) {

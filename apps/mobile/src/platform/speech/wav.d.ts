@@ -1,5 +1,0 @@
-declare module '*.wav' {
-  /** Metro's ID of the bundled asset. */
-  const assetId: number;
-  export default assetId;
-}
