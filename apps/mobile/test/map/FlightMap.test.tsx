@@ -11,6 +11,8 @@ import { AppContext } from '../../src/hooks/AppContext';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createPath, createRoute, ORIGIN } from './mapFixtures';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+
 const BALLOON = { lat: 50.002, lon: 9.003, status: 'live' } as const;
 const onUserPan = jest.fn();
 
@@ -45,6 +47,26 @@ describe('rendering', () => {
     updateProps({ balloon: { ...BALLOON }, padding: { bottom: 200 } });
 
     expect(map.renderCount).toBe(renderCount);
+  });
+
+  it('does not render in the background', async () => {
+    const { map, services, updateProps } = await renderMap();
+    const { renderCount } = map;
+
+    act(() => services.device.setInForeground(false));
+    updateProps({ balloon: BALLOON });
+
+    expect(map.renderCount).toBe(renderCount);
+  });
+
+  it('shows the latest props on returning to the foreground', async () => {
+    const { map, services, updateProps } = await renderMap();
+    act(() => services.device.setInForeground(false));
+    updateProps({ balloon: BALLOON });
+
+    act(() => services.device.setInForeground(true));
+
+    expect(map.getMarker('balloon')).toBeDefined();
   });
 
   it('does not move the camera again when only a marker changes', async () => {

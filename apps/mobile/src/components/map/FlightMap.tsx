@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useServices } from '../../hooks/AppContext';
+import { useIsVisible } from '../../hooks/useIsVisible';
 import type { MapPadding } from '../../services/MapRenderer';
 import { useTheme } from '../../theme';
 import { getCameraMove, getCorners, type CameraTarget, type MapSize } from './camera';
@@ -42,8 +43,7 @@ function resolveCameraTarget(
   return camera;
 }
 
-/** The map of every screen. It renders only when a prop changes in value. */
-export const FlightMap = memo(function FlightMap(props: FlightMapProps): ReactElement {
+function MapContent(props: FlightMapProps & { isVisible: boolean }): ReactElement {
   const { accessibilityLabel, route, onUserPan } = props;
   const { MapView } = useServices().mapRenderer;
   const theme = useTheme();
@@ -82,4 +82,17 @@ export const FlightMap = memo(function FlightMap(props: FlightMapProps): ReactEl
       />
     </View>
   );
-}, isEqual);
+}
+
+const MemoizedMapContent = memo(
+  MapContent,
+  (previousProps, nextProps) => !nextProps.isVisible || isEqual(previousProps, nextProps),
+);
+
+/**
+ * The map of every screen. It renders only while it is visible and a prop changes in value. With
+ * the screen locked, iOS runs animation frames without a pause and terminates an app that busy.
+ */
+export function FlightMap(props: FlightMapProps): ReactElement {
+  return <MemoizedMapContent {...props} isVisible={useIsVisible()} />;
+}

@@ -13,6 +13,7 @@ import { useStore } from 'zustand';
 import { useFeatures, useServices } from '../../hooks/AppContext';
 import type { MapViewport } from '../../services/MapRenderer';
 import { getRegionWindow, type RegionWindow } from './regionWindow';
+import { simplifyLines } from './simplifyLines';
 
 type RegionSources = Record<RegionSourceId, FeatureCollection>;
 
@@ -25,12 +26,15 @@ const EMPTY_SOURCES: RegionSources = {
 
 function readSources(
   packages: readonly RegionPackage[],
-  { bbox, lineClasses }: RegionWindow,
+  { bbox, lineClasses, toleranceDeg }: RegionWindow,
 ): RegionSources {
   const lines = packages.flatMap((regionPackage) => regionPackage.findLines(bbox, lineClasses));
   const places = packages.flatMap((regionPackage) => regionPackage.findPlaces(bbox));
   if (lines.length === 0 && places.length === 0) return EMPTY_SOURCES;
-  return { regionLines: createRegionLineData(lines), regionPlaces: createRegionPlaceData(places) };
+  return {
+    regionLines: createRegionLineData(simplifyLines(lines, toleranceDeg)),
+    regionPlaces: createRegionPlaceData(places),
+  };
 }
 
 /**
