@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 
@@ -13,12 +13,12 @@ export interface StoredValue<Value> {
 export function createStoredValue<Value>(
   storage: KeyValueStorage,
   key: string,
-  schema: z.ZodMiniType<Value>,
+  schema: v.GenericSchema<Value>,
 ): StoredValue<Value> {
   return {
     async read() {
       const text = await storage.getItem(key);
-      return text === null ? null : schema.parse(JSON.parse(text));
+      return text === null ? null : v.parse(schema, JSON.parse(text));
     },
     write: (value) => storage.setItem(key, JSON.stringify(value)),
     remove: () => storage.removeItem(key),

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, shadows, sizes, spacing, useTheme } from '../theme';
+import { shadows, sizes, spacing } from '../theme';
+import { HANDLE_HEIGHT, SheetBackground, SheetHandle } from './sheetParts';
 
-const HANDLE_HEIGHT = 24;
 const MAX_COLLAPSED_FRACTION = 0.62;
 
 interface MapSheetProps {
@@ -23,7 +23,6 @@ export function MapSheet({
   onCollapsedHeightChange,
 }: MapSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const sheetRef = useRef<BottomSheet>(null);
@@ -46,7 +45,11 @@ export function MapSheet({
     [collapsedHeight, onCollapsedHeightChange],
   );
 
-  const indicator = <View style={[styles.indicator, { backgroundColor: colors.handle }]} />;
+  useEffect(() => {
+    // The library leaves the sheet where it is when its current snap point disappears.
+    if (isExpanded && !isExpandable) sheetRef.current?.snapToIndex(0);
+  }, [isExpanded, isExpandable]);
+
   return (
     <BottomSheet
       ref={sheetRef}
@@ -57,7 +60,8 @@ export function MapSheet({
       onChange={(index) => setIsExpanded(index > 0)}
       handleComponent={null}
       containerStyle={{ marginHorizontal }}
-      backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
+      backgroundComponent={SheetBackground}
+      backgroundStyle={styles.background}
     >
       {isExpandable ? (
         <Pressable
@@ -65,12 +69,11 @@ export function MapSheet({
           aria-label={t(isExpanded ? 'showLess' : 'showMore')}
           hitSlop={{ bottom: sizes.minimumControl - HANDLE_HEIGHT }}
           onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
-          style={styles.handle}
         >
-          {indicator}
+          <SheetHandle />
         </Pressable>
       ) : (
-        <View style={styles.handle}>{indicator}</View>
+        <SheetHandle />
       )}
       <BottomSheetScrollView>
         <View onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>
@@ -88,8 +91,6 @@ export function MapSheet({
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radii.xl, boxShadow: shadows.floating },
-  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  indicator: { width: 44, height: 4, borderRadius: radii.pill },
+  background: { boxShadow: shadows.floating },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -5,7 +5,8 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, sizes, spacing, useTheme } from '../theme';
+import { sizes, spacing, useTheme } from '../theme';
+import { SheetBackground, SheetHandle } from './sheetParts';
 import { Text } from './Text';
 
 interface ModalSheetProps {
@@ -47,8 +48,8 @@ export function ModalSheet({ title, body, onClose, children }: ModalSheetProps):
           onClose={onClose}
           maxDynamicContentSize={frame.height - insets.top - spacing.lg}
           containerStyle={{ marginHorizontal }}
-          backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.xl }}
-          handleIndicatorStyle={{ backgroundColor: colors.handle }}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
         >
           <BottomSheetScrollView
             contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + spacing.lg }}

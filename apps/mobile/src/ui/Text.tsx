@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { typography, useTheme, type ColorName, type TextVariant, type Tone } from '../theme';
 
@@ -32,8 +32,15 @@ export function Text({
         { color: tone ? theme.tones[tone].text : theme.colors[color] },
         isCentered && { textAlign: 'center' },
         style,
+        nativeProps.adjustsFontSizeToFit && styles.shrinking,
       ]}
       {...nativeProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Shrinking leaves a fixed line height as it is. If pixel rounding makes that exceed the frame,
+  // no size fits and iOS draws the text at 4 points.
+  shrinking: { lineHeight: undefined, includeFontPadding: false },
+});

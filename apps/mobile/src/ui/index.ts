@@ -15,6 +15,7 @@ export * from './ModalSheet';
 export * from './Notice';
 export * from './Page';
 export * from './ProgressBar';
+export * from './QrCode';
 export * from './Readout';
 export * from './Section';
 export * from './SegmentedControl';

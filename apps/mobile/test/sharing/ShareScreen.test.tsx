@@ -1,7 +1,7 @@
 import { SHARE_LIFETIME_MS } from '@downwind/core';
 import { screen } from '@testing-library/react-native';
-import QRCode from 'react-native-qrcode-svg';
 
+import { QrCode } from '../../src/ui';
 import { API_URL } from '../fakes/createFakeServices';
 import { createErrorResponse } from '../fakes/FakeRelay';
 import { createTestServices, perform, pressButton } from '../renderApp';
@@ -72,7 +72,7 @@ describe('sending', () => {
 
   it('shows the link as a QR code', async () => {
     const { shareId } = await renderShareScreen();
-    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(`${API_URL}/s/${shareId}`);
+    expect(screen.UNSAFE_getByType(QrCode).props.value).toBe(`${API_URL}/s/${shareId}`);
   });
 
   it('hands the link to the share sheet', async () => {

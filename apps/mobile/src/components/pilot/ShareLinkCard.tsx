@@ -3,11 +3,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { useFeatures, useServices } from '../../hooks';
 import { dayTheme, radii, sizes, spacing, useTheme } from '../../theme';
-import { Card, Text, Touchable } from '../../ui';
+import { Card, QrCode, Text, Touchable } from '../../ui';
 import { ActionFailure } from './ActionFailure';
 import { useAction } from './useAction';
 
@@ -19,7 +18,7 @@ export function ShareLinkCard({ link }: { link: string }): ReactElement {
   return (
     <Card style={styles.card}>
       <View accessible role="img" aria-label={t('link.qrCode')} style={styles.qrCode}>
-        <QRCode value={link} size={QR_CODE_SIZE} />
+        <QrCode value={link} size={QR_CODE_SIZE} />
       </View>
       <Text variant="caption" color="textSecondary" isCentered>
         {t('link.scanHint')}

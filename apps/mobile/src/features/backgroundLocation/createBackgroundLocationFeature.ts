@@ -1,5 +1,5 @@
 import type { i18n as I18n } from 'i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../../services/Services';
@@ -44,7 +44,7 @@ export function createBackgroundLocationFeature({
   const storedExplanation = createStoredValue(
     storage,
     'backgroundPermissionExplained',
-    z.object({ formatVersion: z.literal(1) }),
+    v.object({ formatVersion: v.literal(1) }),
   );
   /** Undefined before the first sync, when the state of the system's task is unknown. */
   let appliedPurpose: BackgroundPurpose | null | undefined;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { createStoredValue, type StoredValue } from '../storedValue';
@@ -6,30 +6,30 @@ import { FIX_SOURCES, type ReceivedShare } from './receivedShare';
 
 export const MAX_RECENT_SHARES = 20;
 
-const fixSchema = z.object({
-  shareId: z.string(),
-  lat: z.number(),
-  lon: z.number(),
-  altM: z.nullable(z.number()),
-  speedMs: z.nullable(z.number()),
-  courseDeg: z.nullable(z.number()),
-  accuracyM: z.number(),
-  recordedAt: z.string(),
-  isLanded: z.optional(z.boolean()),
-  batteryPercent: z.optional(z.number()),
+const fixSchema = v.object({
+  shareId: v.string(),
+  lat: v.number(),
+  lon: v.number(),
+  altM: v.nullable(v.number()),
+  speedMs: v.nullable(v.number()),
+  courseDeg: v.nullable(v.number()),
+  accuracyM: v.number(),
+  recordedAt: v.string(),
+  isLanded: v.optional(v.boolean()),
+  batteryPercent: v.optional(v.number()),
 });
 
-const recentListSchema = z.object({
-  formatVersion: z.literal(1),
-  shares: z.array(
-    z.object({
-      shareId: z.string(),
-      openedAt: z.number(),
-      lastFix: z.nullable(fixSchema),
-      fixSource: z.enum(FIX_SOURCES),
-      isEnded: z.boolean(),
-      expiresAtMs: z.nullable(z.number()),
-      clockOffsetMs: z.number(),
+const recentListSchema = v.object({
+  formatVersion: v.literal(1),
+  shares: v.array(
+    v.object({
+      shareId: v.string(),
+      openedAt: v.number(),
+      lastFix: v.nullable(fixSchema),
+      fixSource: v.picklist(FIX_SOURCES),
+      isEnded: v.boolean(),
+      expiresAtMs: v.nullable(v.number()),
+      clockOffsetMs: v.number(),
     }),
   ),
 });

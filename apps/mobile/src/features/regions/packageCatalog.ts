@@ -1,6 +1,6 @@
 import { openRegionPackage, RegionPackageError, type RegionPackage } from '@downwind/routing';
 import { Mutex } from 'async-mutex';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { RegionFile } from '../../services/RegionStorage';
@@ -10,9 +10,9 @@ import { observeCorruption } from './observeCorruption';
 import type { PackageSource } from './regionEntry';
 import { installedRegionSchema, type InstalledRegion, type RegionsState } from './regionsState';
 
-const manifestSchema = z.object({
-  formatVersion: z.literal(1),
-  regions: z.array(installedRegionSchema),
+const manifestSchema = v.object({
+  formatVersion: v.literal(1),
+  regions: v.array(installedRegionSchema),
 });
 
 interface OpenPackage {

@@ -1,19 +1,19 @@
 import type { DownloadableRegion } from '@downwind/core';
 import type { RegionPackage } from '@downwind/routing';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { BundledPackage } from '../../services/RegionStorage';
 
-export const installedRegionSchema = z.object({
-  region: z.string(),
-  dataVersion: z.string(),
-  sizeBytes: z.number(),
-  fileName: z.string(),
-  sourceKind: z.enum(['bundle', 'download']),
-  isDamaged: z.boolean(),
+export const installedRegionSchema = v.object({
+  region: v.string(),
+  dataVersion: v.string(),
+  sizeBytes: v.number(),
+  fileName: v.string(),
+  sourceKind: v.picklist(['bundle', 'download']),
+  isDamaged: v.boolean(),
 });
 
-export type InstalledRegion = z.infer<typeof installedRegionSchema>;
+export type InstalledRegion = v.InferOutput<typeof installedRegionSchema>;
 
 export type InstallFailure = 'diskFull' | 'network' | 'corrupt' | 'storage';
 

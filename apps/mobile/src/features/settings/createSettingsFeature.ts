@@ -1,6 +1,6 @@
 import { UNIT_SYSTEMS, type UnitSystem } from '@downwind/core';
 import { PROFILES, type Profile } from '@downwind/routing/route';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../../services/Services';
@@ -34,13 +34,13 @@ const DEFAULT_SETTINGS: Settings = {
   voice: true,
 };
 
-const storedSettingsSchema = z.object({
-  formatVersion: z.literal(1),
-  settings: z.object({
-    units: z.enum(UNIT_SYSTEMS),
-    defaultProfile: z.enum(PROFILES),
-    externalApp: z.enum(EXTERNAL_APPS),
-    voice: z.boolean(),
+const storedSettingsSchema = v.object({
+  formatVersion: v.literal(1),
+  settings: v.object({
+    units: v.picklist(UNIT_SYSTEMS),
+    defaultProfile: v.picklist(PROFILES),
+    externalApp: v.picklist(EXTERNAL_APPS),
+    voice: v.boolean(),
   }),
 });
 

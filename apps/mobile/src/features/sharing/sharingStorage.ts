@@ -1,26 +1,26 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { Services } from '../../services/Services';
 import { createStoredValue } from '../storedValue';
 import type { SharingState, SharingStore } from './sharingState';
 
-const shareFields = { id: z.string(), expiresAtMs: z.number(), clockOffsetMs: z.number() };
+const shareFields = { id: v.string(), expiresAtMs: v.number(), clockOffsetMs: v.number() };
 
-const storedSharingSchema = z.object({
-  formatVersion: z.literal(1),
-  share: z.union([
-    z.object({
+const storedSharingSchema = v.object({
+  formatVersion: v.literal(1),
+  share: v.union([
+    v.object({
       ...shareFields,
-      status: z.literal('active'),
-      link: z.string(),
-      isLanded: z.boolean(),
+      status: v.literal('active'),
+      link: v.string(),
+      isLanded: v.boolean(),
     }),
-    z.object({ status: z.enum(['idle', 'expired']) }),
+    v.object({ status: v.picklist(['idle', 'expired']) }),
   ]),
-  pendingDeletions: z.array(z.object(shareFields)),
+  pendingDeletions: v.array(v.object(shareFields)),
 });
 
-type StoredSharing = z.infer<typeof storedSharingSchema>;
+type StoredSharing = v.InferOutput<typeof storedSharingSchema>;
 
 /**
  * Writes the share and the pending deletions whenever they change, which a fix never causes.
