@@ -17,7 +17,7 @@ import { PackageWriter } from './output/packageWriter.js';
 import { writeHierarchy } from './output/writeHierarchy.js';
 import { writeLinks } from './output/writeLinks.js';
 import { writeEdges, writeFeatures } from './output/writePolylines.js';
-import type { ProgressListener } from './progress.js';
+import { type ProgressListener, ProgressReporter } from './progress.js';
 import { END_TYPES } from './roadModel/nodeTypes.js';
 
 export interface BuildOptions {
@@ -67,8 +67,9 @@ export function buildRegion(options: BuildOptions): BuildSummary {
   const outputPath = join(outputDirectory, `${region}.db`);
 
   return writeFileAtomically(outputPath, (descriptor) => {
-    const writer = new PackageWriter(descriptor);
-    const sections = writeSections(writer, content, onProgress);
+    const progress = new ProgressReporter(onProgress);
+    const writer = new PackageWriter(descriptor, (fraction) => progress.reportFraction(fraction));
+    const sections = writeSections(writer, content, progress);
     const hash = writer.getContentHash(JSON.stringify([boundary, sections]));
     const dataVersion = getDataVersion(osmHeader, hash);
     const info = { region, dataVersion, bbox: getBoundaryBox(boundary) };
@@ -97,17 +98,19 @@ function readContent(inputPath: string, onProgress: ProgressListener): RegionCon
 function writeSections(
   writer: PackageWriter,
   { graph, polylines, lines, places }: RegionContent,
-  onProgress: ProgressListener,
+  progress: ProgressReporter,
 ): Sections {
   const connectivity = new Uint8Array(graph.edgeCount);
 
   function writeProfile(profile: Profile): SectionLocation {
-    const phase = `Contracting profile ${profile}`;
-    onProgress({ phase, fraction: 0 });
+    progress.startPhase(`Profile ${profile}: finding connected roads`);
     const getCost = createCostFunction(graph, profile);
     markConnectedEdges(graph, getCost, PROFILES.indexOf(profile), connectivity);
     const arcGraph = new ArcGraph(graph, getCost);
-    const coreOrder = contractGraph(arcGraph, (fraction) => onProgress({ phase, fraction }));
+    const coreOrder = contractGraph(arcGraph, (junctions, fraction) =>
+      progress.startPhase(`Profile ${profile}: contracting ${junctions} junctions`, fraction),
+    );
+    progress.startPhase(`Profile ${profile}: writing the hierarchy`);
     return writeHierarchy(writer, arcGraph, coreOrder);
   }
 
@@ -116,18 +119,20 @@ function writeSections(
     firm: writeProfile('firm'),
     all: writeProfile('all'),
   };
-  onProgress({ phase: 'Writing roads', fraction: 0 });
-  const sections = {
+  progress.startPhase('Writing junctions');
+  const links = writeLinks(writer, graph);
+  progress.startPhase('Writing roads');
+  const edges = writeEdges(writer, polylines, graph, connectivity);
+  progress.startPhase('Writing the map');
+  return {
     wayTypes: graph.wayTypeTable,
     endTypes: END_TYPES,
     hierarchies,
-    links: writeLinks(writer, graph),
-    edges: writeEdges(writer, polylines, graph, connectivity),
+    links,
+    edges,
     lines: writeFeatures(writer, polylines, lines),
     places: writeFeatures(writer, polylines, places),
   };
-  onProgress({ phase: 'Writing roads', fraction: 1 });
-  return sections;
 }
 
 /** The extract's date, if it has one, and a hash that changes whenever the package does. */

@@ -84,6 +84,11 @@ describe('turns', () => {
     expect(getSummaries(ways, [300, 400])).toEqual(['turn slightRight']);
   });
 
+  it('announces a short turning lane as its turn alone', () => {
+    const ways = [mainRoad, createRoad('0,0 8,16'), createRoad('-300,16 8,16 500,16')];
+    expect(getSummaries(ways, [400, 16])).toEqual(['turn right']);
+  });
+
   it('announces two turns across a median as one U-turn', () => {
     const tags = { name: 'Allee', oneway: 'yes' };
     const ways = [

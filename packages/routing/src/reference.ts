@@ -40,9 +40,11 @@ function searchWithStraightLine(problem: SearchProblem, { to }: RouteRequest): P
 function getNodeDistanceM(data: RegionData, node: number, to: RouteRequest['to']): number {
   const { linkStarts, directedEdges } = data.links.getPage(node >> PAGE_SHIFT);
   const directedEdge = directedEdges[linkStarts[node & PAGE_MASK]];
-  const edge = getEdge(directedEdge);
-  const { pointStarts, xs, ys } = data.edges.getPage(edge);
-  const index = edge & PAGE_MASK;
-  const point = isReversed(directedEdge) ? pointStarts[index + 1] - 1 : pointStarts[index];
-  return getDistanceM({ lat: ys[point] / UNITS_PER_DEGREE, lon: xs[point] / UNITS_PER_DEGREE }, to);
+  const coordinates = data.edges.getCoordinates(getEdge(directedEdge));
+  const index = isReversed(directedEdge) ? coordinates.length - 2 : 0;
+  const point = {
+    lon: coordinates[index] / UNITS_PER_DEGREE,
+    lat: coordinates[index + 1] / UNITS_PER_DEGREE,
+  };
+  return getDistanceM(point, to);
 }

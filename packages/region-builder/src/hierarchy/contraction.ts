@@ -20,17 +20,22 @@ const DEGREE_WEIGHT = 0.5;
 const PRIORITY_TOLERANCE = 1;
 const PROGRESS_INTERVAL = 1024;
 
+/** The sweeps contract the minor junctions, and the core consists of the major ones. */
+type ContractionListener = (junctions: 'minor' | 'major', fraction: number) => void;
+
 /**
  * Contracts every node of `graph`, and returns the core in the order of contraction. The core is
  * the part that needs a careful order. Most nodes have a low degree and fall in cheap sweeps.
  */
-export function contractGraph(graph: ArcGraph, onProgress: (fraction: number) => void): Int32Array {
+export function contractGraph(graph: ArcGraph, onProgress: ContractionListener): Int32Array {
   const contraction = new Contraction(graph);
   let remainingNodes = createIndices(graph.nodeCount);
-  for (const maxDegree of SWEEP_DEGREE_LIMITS) {
+  SWEEP_DEGREE_LIMITS.forEach((maxDegree, index) => {
+    onProgress('minor', index / SWEEP_DEGREE_LIMITS.length);
     remainingNodes = contraction.sweepNodes(remainingNodes, maxDegree);
-  }
-  return contraction.contractCore(remainingNodes, onProgress);
+  });
+  onProgress('major', 0);
+  return contraction.contractCore(remainingNodes, (fraction) => onProgress('major', fraction));
 }
 
 class Contraction {

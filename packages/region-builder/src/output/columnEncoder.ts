@@ -1,18 +1,19 @@
 import {
   type ColumnEncoding,
-  type Columns,
   PAGE_ALIGNMENT_BYTES,
   type PageSchema,
 } from '@downwind/routing/format';
 import { PbfWriter } from 'pbf';
 
-export type PageColumns<Schema> = Columns<Schema, number[]>;
+export type PageColumns<Schema> = {
+  -readonly [Name in keyof Schema]: Schema[Name] extends 'bytes' ? Uint8Array : number[];
+};
 
 const INITIAL_PAGE_BYTES = 4096;
 
 export function createColumns<Schema extends PageSchema>(schema: Schema): PageColumns<Schema> {
-  const columns: Record<string, number[]> = {};
-  for (const name in schema) columns[name] = [];
+  const columns: Record<string, number[] | Uint8Array> = {};
+  for (const name in schema) columns[name] = schema[name] === 'bytes' ? new Uint8Array(0) : [];
   return columns as PageColumns<Schema>;
 }
 
@@ -22,8 +23,17 @@ export function encodeColumns<Schema extends PageSchema>(
   columns: PageColumns<Schema>,
 ): Uint8Array {
   const writer = new PbfWriter(new Uint8Array(INITIAL_PAGE_BYTES));
-  writer.writeVarint(Object.keys(schema).reduce((count, name) => count + columns[name].length, 0));
-  for (const name in schema) writeColumn(writer, columns[name], schema[name]);
+  const entries = Object.keys(schema).map((name) => ({
+    encoding: schema[name],
+    values: columns[name] as number[] | Uint8Array,
+  }));
+  writer.writeVarint(
+    entries.reduce((count, { values }) => count + (Array.isArray(values) ? values.length : 0), 0),
+  );
+  for (const { encoding, values } of entries) {
+    if (Array.isArray(values)) writeColumn(writer, values, encoding);
+    else writer.writeBytes(values);
+  }
   while (writer.pos % PAGE_ALIGNMENT_BYTES !== 0) writer.writeVarint(0);
   return writer.finish();
 }

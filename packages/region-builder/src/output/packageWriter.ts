@@ -29,7 +29,11 @@ export class PackageWriter {
   sizeBytes = 0;
   private readonly contentHash = createHash('sha256');
 
-  constructor(private readonly descriptor: number) {
+  /** `onPage` receives the fraction of the current section that is written. */
+  constructor(
+    private readonly descriptor: number,
+    private readonly onPage: (fraction: number) => void,
+  ) {
     this.appendBytes(new Uint8Array(PREAMBLE_BYTES));
   }
 
@@ -43,6 +47,7 @@ export class PackageWriter {
     for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
       const reference = references.subarray(pageIndex * PAGE_REFERENCE_BYTES);
       this.writePage(encodeColumns(schema, createPage(pageIndex)), pageIndex, reference);
+      this.onPage((pageIndex + 1) / pageCount);
     }
     const offset = this.sizeBytes;
     this.appendBytes(references);

@@ -6,6 +6,7 @@ import {
   type PolylineSectionLocation,
   type SectionLocation,
 } from '@downwind/routing/format';
+import { PbfWriter } from 'pbf';
 
 import type { Features } from '../extraction/extract.js';
 import type { Polyline, PolylineStore } from '../extraction/polylineStore.js';
@@ -55,36 +56,43 @@ function writePolylines(
   const pageBoxes = createColumns(BOX_PAGE);
   const pages = writer.writeSection(POLYLINE_PAGE, getPageCount(itemCount), (pageIndex) => {
     const page = createColumns(POLYLINE_PAGE);
-    const nameIndices = new Map<string, number>();
-    page.pointStarts.push(0);
-    page.nameStarts.push(0);
     const [start, end] = getPageRange(pageIndex, itemCount);
-    for (let id = start; id < end; id++) {
-      appendPolyline(page, appendAttributes(page, id), nameIndices);
-    }
-    appendUnion(pageBoxes, { minXs: page.xs, minYs: page.ys, maxXs: page.xs, maxYs: page.ys });
+    const polylines: Polyline[] = [];
+    for (let id = start; id < end; id++) polylines.push(appendAttributes(page, id));
+    fillPoints(page, polylines);
+    fillNames(page, polylines);
+    const boxes = createColumns(BOX_PAGE);
+    for (const { xs, ys } of polylines)
+      appendUnion(boxes, { minXs: xs, minYs: ys, maxXs: xs, maxYs: ys });
+    appendUnion(pageBoxes, boxes);
     return page;
   });
   return { pages, boxes: writeBoxTree(writer, pageBoxes) };
 }
 
-function appendPolyline(
-  page: Page,
-  { name, xs, ys }: Polyline,
-  nameIndices: Map<string, number>,
-): void {
-  for (let point = 0; point < xs.length; point++) {
-    page.xs.push(xs[point]);
-    page.ys.push(ys[point]);
+function fillPoints(page: Page, polylines: Polyline[]): void {
+  const writer = new PbfWriter();
+  page.byteStarts.push(0);
+  for (const { xs, ys } of polylines) {
+    page.firstXs.push(xs[0]);
+    page.firstYs.push(ys[0]);
+    for (let point = 1; point < xs.length; point++) {
+      writer.writeSVarint(xs[point] - xs[point - 1]);
+      writer.writeSVarint(ys[point] - ys[point - 1]);
+    }
+    page.byteStarts.push(writer.pos);
   }
-  page.pointStarts.push(page.xs.length);
-  const nameIndex = nameIndices.get(name) ?? nameIndices.size;
-  if (nameIndex === nameIndices.size) {
-    nameIndices.set(name, nameIndex);
+  page.pointBytes = writer.finish();
+}
+
+function fillNames(page: Page, polylines: Polyline[]): void {
+  const names = [...new Set(polylines.map(({ name }) => name))];
+  page.nameIndices = polylines.map(({ name }) => names.indexOf(name));
+  page.nameStarts.push(0);
+  for (const name of names) {
     appendCodeUnits(page.nameCodeUnits, name);
     page.nameStarts.push(page.nameCodeUnits.length);
   }
-  page.nameIndices.push(nameIndex);
 }
 
 /** Writes the levels from the lowest to the root. */

@@ -6,10 +6,13 @@ import { MAX_PAGE_BYTES } from './layout.js';
  * - `unsigned`: a varint per value.
  * - `delta`: a zigzag varint per difference from the previous value.
  * - `sparse`: the number of entries that are not 0, then their indices and values like `delta`.
+ * - `bytes`: raw bytes, which the total does not count.
  */
-export type ColumnEncoding = 'unsigned' | 'delta' | 'sparse';
+export type ColumnEncoding = 'unsigned' | 'delta' | 'sparse' | 'bytes';
 export type PageSchema = Record<string, ColumnEncoding>;
-export type Columns<Schema, Values = Int32Array> = { [Name in keyof Schema]: Values };
+export type Columns<Schema> = {
+  [Name in keyof Schema]: Schema[Name] extends 'bytes' ? Uint8Array : Int32Array;
+};
 
 interface Cursor {
   bytes: Uint8Array;
@@ -25,9 +28,13 @@ export function decodeColumns<Schema extends PageSchema>(
   const cursor = { bytes, position: 0 };
   // The columns share one buffer, because allocating a buffer takes longer than filling it.
   const values = new Int32Array(readLength(cursor, MAX_PAGE_BYTES));
-  const columns: Record<string, Int32Array> = {};
+  const columns: Record<string, Int32Array | Uint8Array> = {};
   let start = 0;
   for (const name in schema) {
+    if (schema[name] === 'bytes') {
+      columns[name] = readBytes(cursor);
+      continue;
+    }
     const column = values.subarray(start, (start += readLength(cursor, values.length - start)));
     if (schema[name] === 'sparse') readSparseColumn(cursor, column);
     else readVarints(cursor, column, schema[name] === 'delta');
@@ -44,6 +51,12 @@ export function decodeText(codeUnits: Int32Array, start: number, end: number): s
     text += Reflect.apply(String.fromCharCode, undefined, chunk);
   }
   return text;
+}
+
+/** Returns a copy, so that a cached page does not keep the source's buffer alive. */
+function readBytes(cursor: Cursor): Uint8Array {
+  const length = readLength(cursor, cursor.bytes.length - cursor.position);
+  return new Uint8Array(cursor.bytes.subarray(cursor.position, (cursor.position += length)));
 }
 
 function readSparseColumn(cursor: Cursor, column: Int32Array): void {

@@ -38,9 +38,12 @@ export const HIERARCHY_PAGE = {
 
 /** Named polylines. A place is a polyline of one point. */
 export const POLYLINE_PAGE = {
-  pointStarts: 'delta',
-  xs: 'delta',
-  ys: 'delta',
+  firstXs: 'delta',
+  firstYs: 'delta',
+  /** Polyline `i` owns `pointBytes` from `byteStarts[i]` to before `byteStarts[i + 1]`. */
+  byteStarts: 'delta',
+  /** The steps to the further points, as zigzag varints of `x` and `y` in turn. */
+  pointBytes: 'bytes',
   /** Index into `nameStarts`. A polyline without a name has the empty name. */
   nameIndices: 'unsigned',
   nameStarts: 'delta',

@@ -5,7 +5,14 @@ import type { RegionData } from '../storage/regionData.js';
 import { getInstructionText } from './instructionText.js';
 import { getJunction } from './junction.js';
 import { findRoundaboutExit, getRoundaboutAction } from './roundabouts.js';
-import { type Action, createUTurn, getWayKind, type Itinerary, type Step } from './step.js';
+import {
+  type Action,
+  createUTurn,
+  getSide,
+  getWayKind,
+  type Itinerary,
+  type Step,
+} from './step.js';
 import { getTurnAction } from './turns.js';
 import { getWarnings } from './warnings.js';
 
@@ -19,6 +26,7 @@ interface Instruction {
 /** Two turns within this distance that reverse the direction cross a dual carriageway's median. */
 const MAX_MEDIAN_WIDTH_M = 35;
 const MIN_U_TURN_ANGLE_DEG = 150;
+const MAX_TURN_LANE_LENGTH_M = 30;
 
 export function createManeuvers(data: RegionData, itinerary: Itinerary): Maneuver[] {
   const instructions = createInstructions(data, itinerary);
@@ -78,7 +86,20 @@ function createInstructions(data: RegionData, itinerary: Itinerary): Instruction
     }
     for (const warning of getWarnings(previousLink, link)) addInstruction(warning, index);
   }
-  return [...instructions, createArrival(itinerary)];
+  instructions.push(createArrival(itinerary));
+  return instructions.filter(
+    (current, index) => !isForkBeforeTurn(current, instructions[index + 1]),
+  );
+}
+
+/** A driver who hears the turn takes the lane toward it anyway. `next` exists after a fork. */
+function isForkBeforeTurn({ action, step }: Instruction, next: Instruction): boolean {
+  return (
+    action.type === 'fork' &&
+    next.action.type === 'turn' &&
+    next.step.startDistanceM - step.startDistanceM <= MAX_TURN_LANE_LENGTH_M &&
+    getSide(action.direction) === getSide(next.action.direction)
+  );
 }
 
 function getJunctionAction(data: RegionData, approach: Link, exit: Link): Action | null {

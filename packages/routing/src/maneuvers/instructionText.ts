@@ -1,5 +1,5 @@
 import type { AccessRestriction, TurnDirection, WayKind } from '../route.js';
-import type { Action } from './step.js';
+import { type Action, getSide } from './step.js';
 
 const TURN_TEXTS: Record<TurnDirection, string> = {
   straight: 'Continue straight',
@@ -23,14 +23,14 @@ export function getInstructionText(action: Action, wayKind: WayKind, wayName: st
   const way = wayName || (wayKind === 'track' ? 'the track' : '');
   const onto = way && ` onto ${way}`;
   const side = getSide(action.direction);
-  const onSide = side && ` on the ${side}`;
+  const onSide = side ? ` on the ${side}` : '';
   switch (action.type) {
     case 'depart':
       return way ? `Start on ${way}` : 'Start driving';
     case 'turn':
       return `${TURN_TEXTS[action.direction]}${onto}`;
     case 'fork':
-      return `Keep ${side || 'straight'}${onto}`;
+      return `Keep ${side ?? 'straight'}${onto}`;
     case 'onRamp':
       return `Take the ramp${onSide}${onto}`;
     case 'offRamp':
@@ -54,9 +54,4 @@ export function getInstructionText(action: Action, wayKind: WayKind, wayName: st
     case 'arrive':
       return 'Arrive at the access point';
   }
-}
-
-function getSide(direction: TurnDirection): string {
-  if (direction === 'straight') return '';
-  return direction.toLowerCase().endsWith('left') ? 'left' : 'right';
 }

@@ -115,7 +115,7 @@ function scoreEdges(
     const wayType = page.types[index];
     if (costsPerM[wayType] === Infinity) return;
     const isConnected = (page.connectivity[index] & query.connectivityBit) !== 0;
-    for (const projection of projectCenter(query.plane, page, index, radiusM)) {
+    for (const projection of projectCenter(query.plane, data.edges.getCoordinates(edge), radiusM)) {
       const penaltyM = query.getPenaltyM(edge, data.header.wayTypes[wayType], projection);
       const scoreM = projection.distanceM + penaltyM;
       if (scoreM < Infinity) candidates.push({ edge, projection, scoreM, isConnected });

@@ -1,7 +1,7 @@
 import { UNITS_PER_DEGREE } from '../format/layout.js';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../geometry.js';
 import type { LatLon } from '../route.js';
-import type { Box, PolylinePage } from '../storage/polylineSection.js';
+import type { Box, Coordinates } from '../storage/polylineSection.js';
 
 /** An equirectangular projection to meters east and north of a center, for a few kilometers. */
 export interface LocalPlane {
@@ -50,31 +50,28 @@ export function getBoxAround(plane: LocalPlane, radiusM: number): Box {
  */
 export function projectCenter(
   plane: LocalPlane,
-  page: PolylinePage,
-  index: number,
+  coordinates: Coordinates,
   radiusM: number,
 ): Projection[] {
   const { centerX, centerY, metersPerX, metersPerY } = plane;
-  const { pointStarts, xs, ys } = page;
-  const first = pointStarts[index];
-  const last = pointStarts[index + 1] - 1;
+  const last = coordinates.length - 2;
   const projections: Projection[] = [];
-  let fromEastM = (xs[first] - centerX) * metersPerX;
-  let fromNorthM = (ys[first] - centerY) * metersPerY;
+  let fromEastM = (coordinates[0] - centerX) * metersPerX;
+  let fromNorthM = (coordinates[1] - centerY) * metersPerY;
   let wasApproaching = true;
-  for (let point = first + 1; point <= last; point++) {
-    const eastDeltaM = (xs[point] - centerX) * metersPerX - fromEastM;
-    const northDeltaM = (ys[point] - centerY) * metersPerY - fromNorthM;
+  for (let index = 2; index <= last; index += 2) {
+    const eastDeltaM = (coordinates[index] - centerX) * metersPerX - fromEastM;
+    const northDeltaM = (coordinates[index + 1] - centerY) * metersPerY - fromNorthM;
     const dotProduct = -fromEastM * eastDeltaM - fromNorthM * northDeltaM;
     const squaredLength = eastDeltaM * eastDeltaM + northDeltaM * northDeltaM;
     const isApproaching = dotProduct >= squaredLength;
-    if (isApproaching ? point === last : dotProduct > 0 || wasApproaching) {
+    if (isApproaching ? index === last : dotProduct > 0 || wasApproaching) {
       const segmentFraction = isApproaching ? 1 : Math.max(0, dotProduct / squaredLength);
       const eastM = fromEastM + segmentFraction * eastDeltaM;
       const northM = fromNorthM + segmentFraction * northDeltaM;
       const distanceM = Math.sqrt(eastM * eastM + northM * northM);
       if (distanceM <= radiusM) {
-        const segmentIndex = point - first - 1;
+        const segmentIndex = index / 2 - 1;
         projections.push({ eastM, northM, distanceM, segmentIndex, segmentFraction });
       }
     }
@@ -98,12 +95,12 @@ export function toPlanePoint(plane: LocalPlane, { lat, lon }: LatLon): PlanePoin
 
 export function getSegmentBearingDeg(
   plane: LocalPlane,
-  page: PolylinePage,
-  index: number,
+  coordinates: Coordinates,
   segmentIndex: number,
 ): number {
-  const point = page.pointStarts[index] + segmentIndex;
-  const eastM = (page.xs[point + 1] - page.xs[point]) * plane.metersPerX;
-  const northM = (page.ys[point + 1] - page.ys[point]) * plane.metersPerY;
-  return Math.atan2(eastM, northM) / RADIANS_PER_DEGREE;
+  const [fromX, fromY, toX, toY] = coordinates.slice(2 * segmentIndex, 2 * segmentIndex + 4);
+  return (
+    Math.atan2((toX - fromX) * plane.metersPerX, (toY - fromY) * plane.metersPerY) /
+    RADIANS_PER_DEGREE
+  );
 }

@@ -16,15 +16,16 @@ export function findObstacles(
   radiusM: number,
 ): Obstacle[] {
   const obstacles: Obstacle[] = [];
-  lines.visitPolylines(getBoxAround(plane, radiusM), (page, index) => {
+  lines.visitPolylines(getBoxAround(plane, radiusM), (page, index, line) => {
     if (!LINE_TYPES[page.types[index]].isObstacle) return;
-    const projections = projectCenter(plane, page, index, radiusM);
+    const coordinates = lines.getCoordinates(line);
+    const projections = projectCenter(plane, coordinates, radiusM);
     if (projections.length === 0) return;
     const distanceM = Math.min(...projections.map((projection) => projection.distanceM));
     const obstacle: Obstacle = { distanceM, eastsM: [], northsM: [] };
-    for (let point = page.pointStarts[index]; point < page.pointStarts[index + 1]; point++) {
-      obstacle.eastsM.push((page.xs[point] - plane.centerX) * plane.metersPerX);
-      obstacle.northsM.push((page.ys[point] - plane.centerY) * plane.metersPerY);
+    for (let offset = 0; offset < coordinates.length; offset += 2) {
+      obstacle.eastsM.push((coordinates[offset] - plane.centerX) * plane.metersPerX);
+      obstacle.northsM.push((coordinates[offset + 1] - plane.centerY) * plane.metersPerY);
     }
     obstacles.push(obstacle);
   });

@@ -1,4 +1,3 @@
-import { PAGE_MASK } from '../format/layout.js';
 import { getOriginBit } from '../format/pageSchemas.js';
 import { getTurnAngleDeg } from '../geometry.js';
 import type { RouteOrigin } from '../route.js';
@@ -43,8 +42,8 @@ export function findOrigins(data: RegionData, profile: ProfileData, from: RouteO
     if (headingDeg === undefined || projection.distanceM > ON_WAY_DISTANCE_M) {
       return links.map((link) => [link, undefined]);
     }
-    const page = data.edges.getPage(edge);
-    const bearingDeg = getSegmentBearingDeg(plane, page, edge & PAGE_MASK, projection.segmentIndex);
+    const coordinates = data.edges.getCoordinates(edge);
+    const bearingDeg = getSegmentBearingDeg(plane, coordinates, projection.segmentIndex);
     const deviationDeg = Math.abs(getTurnAngleDeg(headingDeg, bearingDeg));
     return links.map((link) => [
       link,

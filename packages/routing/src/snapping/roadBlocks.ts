@@ -40,8 +40,12 @@ export function isBlocked(
 function findNearestEdges(edges: PolylineSection, point: LatLon): [number, Projection][] {
   const plane = createLocalPlane(point);
   const matches: [number, Projection][] = [];
-  edges.visitPolylines(getBoxAround(plane, MAX_BLOCK_DISTANCE_M), (page, index, edge) => {
-    for (const projection of projectCenter(plane, page, index, MAX_BLOCK_DISTANCE_M)) {
+  edges.visitPolylines(getBoxAround(plane, MAX_BLOCK_DISTANCE_M), (_page, _index, edge) => {
+    for (const projection of projectCenter(
+      plane,
+      edges.getCoordinates(edge),
+      MAX_BLOCK_DISTANCE_M,
+    )) {
       matches.push([edge, projection]);
     }
   });

@@ -1,4 +1,4 @@
-import { PAGE_MASK, UNITS_PER_DEGREE } from '../format/layout.js';
+import { UNITS_PER_DEGREE } from '../format/layout.js';
 import { RADIANS_PER_DEGREE } from '../geometry.js';
 import type { Position } from '../route.js';
 import { getEdge, isReversed, orientFraction } from './links.js';
@@ -58,15 +58,15 @@ export function appendEdge(
   directedEdge: number,
   geometry: Position[],
 ): void {
-  const edge = getEdge(directedEdge);
-  const { pointStarts, xs, ys } = edges.getPage(edge);
-  const first = pointStarts[edge & PAGE_MASK];
-  const last = pointStarts[(edge & PAGE_MASK) + 1] - 1;
-  const step = isReversed(directedEdge) ? -1 : 1;
-  let point = step > 0 ? first : last;
-  for (let remainingCount = last - first; remainingCount > 0; remainingCount--) {
-    point += step;
-    geometry.push([xs[point] / UNITS_PER_DEGREE, ys[point] / UNITS_PER_DEGREE]);
+  const coordinates = edges.getCoordinates(getEdge(directedEdge));
+  const step = isReversed(directedEdge) ? -2 : 2;
+  let index = step > 0 ? 0 : coordinates.length - 2;
+  for (let remainingCount = coordinates.length / 2 - 1; remainingCount > 0; remainingCount--) {
+    index += step;
+    geometry.push([
+      coordinates[index] / UNITS_PER_DEGREE,
+      coordinates[index + 1] / UNITS_PER_DEGREE,
+    ]);
   }
 }
 

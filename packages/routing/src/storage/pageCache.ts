@@ -6,6 +6,7 @@ import { PageReader } from './packageFile.js';
 interface CacheEntry {
   section: Pick<Section<PageSchema, object>, 'epochs' | 'evictPage'>;
   pageIndex: number;
+  queuedEpoch: number;
   sizeBytes: number;
 }
 
@@ -17,18 +18,19 @@ export interface PageType<Schema, Page> {
   resetPage?(page: Page): void;
 }
 
-/** Estimated heap size of a typed array without its elements. */
+/** Estimated heap sizes of a typed array without its elements, and of a page without its columns. */
 const COLUMN_OVERHEAD_BYTES = 112;
-/** Evicting below the limit makes the sort in `trim` rare. */
-const FILL_RATIO_AFTER_TRIM = 0.75;
+const PAGE_OVERHEAD_BYTES = 700;
 
 /**
- * The least-recently-used cache of all sections of a package. Time is counted in epochs, one per
- * search. Pages hold the search's state, so they are evicted only between operations.
+ * The cache of all sections of a package. It evicts the oldest page that has not been used again
+ * (second chance), which approximates least-recently-used without work on a hit. Time is counted in
+ * epochs, one per search. Pages hold the search's state, so they are evicted only between operations.
  */
 export class PageCache {
   epoch = 1;
-  private entries: CacheEntry[] = [];
+  /** In the order of queueing. */
+  private readonly entries = new Set<CacheEntry>();
   private sizeBytes = 0;
 
   constructor(
@@ -45,25 +47,31 @@ export class PageCache {
     try {
       return operation();
     } finally {
-      if (this.sizeBytes > this.maxSizeBytes) this.trim();
+      this.trim();
     }
   }
 
-  addEntry(entry: CacheEntry): void {
-    this.entries.push(entry);
-    this.sizeBytes += entry.sizeBytes;
+  /** Adds the entry if it is new. */
+  growEntry(entry: CacheEntry, sizeBytes: number): void {
+    this.entries.add(entry);
+    entry.sizeBytes += sizeBytes;
+    this.sizeBytes += sizeBytes;
   }
 
+  /** A Set's iterator also visits the entries that are queued again meanwhile. */
   private trim(): void {
-    const getEpoch = (entry: CacheEntry): number => entry.section.epochs[entry.pageIndex];
-    this.entries.sort((first, second) => getEpoch(first) - getEpoch(second));
-    let evictedCount = 0;
-    while (this.sizeBytes > this.maxSizeBytes * FILL_RATIO_AFTER_TRIM) {
-      const { section, pageIndex, sizeBytes } = this.entries[evictedCount++];
-      section.evictPage(pageIndex);
-      this.sizeBytes -= sizeBytes;
+    for (const entry of this.entries) {
+      if (this.sizeBytes <= this.maxSizeBytes) return;
+      this.entries.delete(entry);
+      const usedEpoch = entry.section.epochs[entry.pageIndex];
+      if (usedEpoch > entry.queuedEpoch) {
+        entry.queuedEpoch = usedEpoch;
+        this.entries.add(entry);
+      } else {
+        entry.section.evictPage(entry.pageIndex);
+        this.sizeBytes -= entry.sizeBytes;
+      }
     }
-    this.entries = this.entries.slice(evictedCount);
   }
 }
 
@@ -72,6 +80,7 @@ export class Section<Schema extends PageSchema, Page extends object> {
   /** The epoch of each page's last use; 0 for a page that is not cached. */
   readonly epochs: Float64Array;
   private readonly pages: (Page | undefined)[];
+  private readonly entries = new Map<number, CacheEntry>();
   private readonly reader: PageReader<Schema>;
 
   constructor(
@@ -90,7 +99,14 @@ export class Section<Schema extends PageSchema, Page extends object> {
     return this.activatePage(pageIndex, page ?? this.loadPage(pageIndex));
   }
 
+  /** Counts a column that was added to a cached page after its creation. */
+  addColumn(pageIndex: number, column: ArrayBufferView): void {
+    const entry = this.entries.get(pageIndex);
+    if (entry) this.cache.growEntry(entry, COLUMN_OVERHEAD_BYTES + column.byteLength);
+  }
+
   evictPage(pageIndex: number): void {
+    this.entries.delete(pageIndex);
     this.pages[pageIndex] = undefined;
     this.epochs[pageIndex] = 0;
   }
@@ -104,13 +120,15 @@ export class Section<Schema extends PageSchema, Page extends object> {
   private loadPage(pageIndex: number): Page {
     const page = this.pageType.createPage(this.reader.readPage(pageIndex));
     this.pages[pageIndex] = page;
-    this.cache.addEntry({ section: this, pageIndex, sizeBytes: getPageSizeBytes(page) });
+    const entry = { section: this, pageIndex, queuedEpoch: this.cache.epoch, sizeBytes: 0 };
+    this.entries.set(pageIndex, entry);
+    this.cache.growEntry(entry, getPageSizeBytes(page));
     return page;
   }
 }
 
 function getPageSizeBytes(page: object): number {
-  let sizeBytes = 0;
+  let sizeBytes = PAGE_OVERHEAD_BYTES;
   for (const column of Object.values(page)) {
     sizeBytes += COLUMN_OVERHEAD_BYTES + (ArrayBuffer.isView(column) ? column.byteLength : 0);
   }

@@ -20,11 +20,12 @@ export interface Box {
 }
 
 export interface PolylinePage extends Columns<typeof POLYLINE_PAGE> {
-  /** Four values per polyline, in the order of `Box`. Valid once `hasBoxes` is true. */
-  boxes: Int32Array;
-  hasBoxes: boolean;
-  names: (string | undefined)[];
+  /** Four values per polyline, in the order of `Box`. Computed by the first spatial query. */
+  boxes: Int32Array | null;
 }
+
+/** `[x0, y0, x1, y1, ...]` in coordinate units. */
+export type Coordinates = number[];
 
 export type PolylineVisitor = (page: PolylinePage, index: number, id: number) => void;
 
@@ -41,12 +42,7 @@ export class PolylineSection {
   constructor(cache: PageCache, location: PolylineSectionLocation) {
     this.pages = new Section(cache, location.pages, {
       schema: POLYLINE_PAGE,
-      createPage: (columns) =>
-        Object.assign(columns, {
-          boxes: new Int32Array(columns.types.length * VALUES_PER_BOX),
-          hasBoxes: false,
-          names: new Array<string | undefined>(columns.nameStarts.length),
-        }),
+      createPage: (columns) => Object.assign(columns, { boxes: null }),
     });
     this.boxPages = new Section(cache, location.boxes, {
       schema: BOX_PAGE,
@@ -66,17 +62,23 @@ export class PolylineSection {
 
   /** The empty string for a polyline without a name. */
   getName(id: number): string {
-    const { names, nameIndices, nameStarts, nameCodeUnits } = this.getPage(id);
+    const { nameIndices, nameStarts, nameCodeUnits } = this.getPage(id);
     const index = nameIndices[id & PAGE_MASK];
-    return (names[index] ??= decodeText(nameCodeUnits, nameStarts[index], nameStarts[index + 1]));
+    return decodeText(nameCodeUnits, nameStarts[index], nameStarts[index + 1]);
+  }
+
+  getCoordinates(id: number): Coordinates {
+    return decodeCoordinates(this.getPage(id), id & PAGE_MASK);
   }
 
   getGeometry(id: number): Position[] {
-    const { pointStarts, xs, ys } = this.getPage(id);
+    const coordinates = this.getCoordinates(id);
     const geometry: Position[] = [];
-    const end = pointStarts[(id & PAGE_MASK) + 1];
-    for (let point = pointStarts[id & PAGE_MASK]; point < end; point++) {
-      geometry.push([xs[point] / UNITS_PER_DEGREE, ys[point] / UNITS_PER_DEGREE]);
+    for (let index = 0; index < coordinates.length; index += 2) {
+      geometry.push([
+        coordinates[index] / UNITS_PER_DEGREE,
+        coordinates[index + 1] / UNITS_PER_DEGREE,
+      ]);
     }
     return geometry;
   }
@@ -103,7 +105,10 @@ export class PolylineSection {
   private visitPage(pageIndex: number, box: Box, visit: PolylineVisitor): void {
     const { minX, minY, maxX, maxY } = box;
     const page = this.pages.getPage(pageIndex);
-    if (!page.hasBoxes) fillBoxes(page);
+    if (!page.boxes) {
+      page.boxes = computeBoxes(page);
+      this.pages.addColumn(pageIndex, page.boxes);
+    }
     const boxes = page.boxes;
     for (let offset = 0, end = boxes.length; offset < end; offset += VALUES_PER_BOX) {
       if (boxes[offset] > maxX || boxes[offset + 2] < minX) continue;
@@ -114,26 +119,38 @@ export class PolylineSection {
   }
 }
 
-function fillBoxes(page: PolylinePage): void {
-  const { pointStarts, xs, ys, boxes } = page;
-  for (let index = 0, count = page.types.length; index < count; index++) {
-    let minX = xs[pointStarts[index]];
-    let minY = ys[pointStarts[index]];
-    let maxX = minX;
-    let maxY = minY;
-    for (let point = pointStarts[index] + 1, end = pointStarts[index + 1]; point < end; point++) {
-      const x = xs[point];
-      const y = ys[point];
-      if (x < minX) minX = x;
-      else if (x > maxX) maxX = x;
-      if (y < minY) minY = y;
-      else if (y > maxY) maxY = y;
+/** A route needs few of a page's polylines, so their points stay encoded until here. */
+function decodeCoordinates(page: PolylinePage, index: number): Coordinates {
+  const { pointBytes, byteStarts } = page;
+  const coordinates = [page.firstXs[index], page.firstYs[index]];
+  const end = byteStarts[index + 1];
+  for (let position = byteStarts[index], count = 2; position < end; count++) {
+    let byte = pointBytes[position++];
+    let value = byte;
+    for (let weight = 128; byte > 127; weight *= 128) {
+      byte = pointBytes[position++];
+      value += (byte - 1) * weight;
     }
-    const offset = index * VALUES_PER_BOX;
-    boxes[offset] = minX;
-    boxes[offset + 1] = minY;
-    boxes[offset + 2] = maxX;
-    boxes[offset + 3] = maxY;
+    coordinates[count] = coordinates[count - 2] + (value & 1 ? ~(value >> 1) : value >> 1);
   }
-  page.hasBoxes = true;
+  return coordinates;
+}
+
+function computeBoxes(page: PolylinePage): Int32Array {
+  const boxes = new Int32Array(page.types.length * VALUES_PER_BOX);
+  for (let offset = 0; offset < boxes.length; offset += VALUES_PER_BOX) {
+    const coordinates = decodeCoordinates(page, offset / VALUES_PER_BOX);
+    for (let axis = 0; axis < 2; axis++) {
+      let min = coordinates[axis];
+      let max = min;
+      for (let index = axis + 2, count = coordinates.length; index < count; index += 2) {
+        const value = coordinates[index];
+        if (value < min) min = value;
+        else if (value > max) max = value;
+      }
+      boxes[offset + axis] = min;
+      boxes[offset + axis + 2] = max;
+    }
+  }
+  return boxes;
 }

@@ -42,7 +42,8 @@ export interface RegionData {
 }
 
 export const UNKNOWN_POTENTIAL = -1;
-const DEFAULT_CACHE_SIZE_BYTES = 32 * 1024 * 1024;
+/** With the header and the page tables of a state, a package then holds less than 32 MB. */
+const DEFAULT_CACHE_SIZE_BYTES = 30_000_000;
 
 const LINK_PAGE_TYPE: PageType<typeof LINK_PAGE, LinkPage> = {
   schema: LINK_PAGE,
