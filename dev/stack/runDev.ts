@@ -17,21 +17,11 @@ import { runExpo, servePreview } from './expo';
 import { APP_DIRECTORY, PORTS, REPOSITORY_DIRECTORY } from './paths';
 import { prepareRegions, type PreviewRegions } from './prepareRegions';
 import { advanceRelayClock } from './relayClock';
+import { stopAndExit, superviseProcess } from './supervisor';
 
 const SERVER_URL = `http://localhost:${PORTS.server}`;
 const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
 const STARTUP_RETRY_OPTIONS = { retries: 600, factor: 1, minTimeout: 500 };
-
-/** On exit, execa terminates every child process. */
-function exitWithError(error: unknown): never {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
-}
-
-function exitWhenEnded(name: string, subprocess: ResultPromise): void {
-  const exit = (): never => exitWithError(`${name} has stopped`);
-  subprocess.then(exit, exit);
-}
 
 function runNpm(npmArguments: string[], environment: Record<string, string> = {}): ResultPromise {
   return execa('npm', ['--silent', ...npmArguments], {
@@ -59,7 +49,7 @@ async function requestScripts(pageResponse: Response): Promise<void> {
 async function startServer(osmFilePath: string | undefined): Promise<PreviewRegions> {
   await runNpm(['run', 'build', '--workspace', 'apps/viewer', '--', '--logLevel', 'error']);
   const regions = prepareRegions(osmFilePath);
-  exitWhenEnded(
+  superviseProcess(
     'The server',
     runNpm(['run', 'dev', '--prefix', 'server'], {
       ...regions.serverEnvironment,
@@ -78,12 +68,12 @@ async function runDev(): Promise<void> {
 
   const metroPort = await getPort();
   const metroUrl = `http://localhost:${metroPort}`;
-  exitWhenEnded('Metro for the preview', servePreview(metroPort));
+  superviseProcess('Metro for the preview', servePreview(metroPort));
   const pageResponse = await waitForResponse(metroUrl);
   const [regions] = await Promise.all([startServer(osmFilePath), requestScripts(pageResponse)]);
 
   const lanAddress = (await internalIpV4()) ?? 'localhost';
-  exitWhenEnded(
+  superviseProcess(
     'Metro for the phone',
     runExpo(APP_DIRECTORY, ['start', '--dev-client', '--port', `${PORTS.phoneMetro}`], {
       EXPO_PUBLIC_API_URL: `http://${lanAddress}:${PORTS.server}`,
@@ -109,5 +99,5 @@ async function runDev(): Promise<void> {
 Press Ctrl-C to stop.`);
 }
 
-process.on('SIGINT', () => process.exit(0));
-await runDev().catch(exitWithError);
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopAndExit(0));
+await runDev().catch((error: Error) => stopAndExit(1, error.message));
