@@ -50,6 +50,8 @@ function repeatsManeuver(earlier: Utterance, later: Utterance) {
     announcements.find((announcement) => announcement.kind === 'step'),
   );
   if (!first || !second || later.timeMs - earlier.timeMs > REPETITION_WINDOW_MS) return false;
+  // A driver who has stopped to wait is told anew how to set off.
+  if (later.announcements.some(({ kind }) => kind === 'depart')) return false;
   if (first.thenStep && isSameManeuver(first.thenStep, second.step)) return true;
   if (!isSameManeuver(first.step, second.step)) return false;
   if (first.distanceM === null) return true;

@@ -108,6 +108,12 @@ describe('a start 120 m from the road', () => {
     expect(navigation.spokenTexts).toEqual(['Head east for 100 meters to join the route']);
   });
 
+  it('does not join the route on one outlier', () => {
+    const navigation = startInField();
+    navigation.sendFixes(START, ...Array(4).fill(getPoint(-120, 0)));
+    expect(navigation.requests).toHaveLength(1);
+  });
+
   it('counts off-route fixes once the vehicle has moved 50 m', () => {
     const navigation = startInField();
     navigation.moveTo(getPoint(-200, 0));

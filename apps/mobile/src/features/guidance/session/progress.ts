@@ -13,7 +13,7 @@ import {
   type RoutePoint,
   type Segment,
 } from './guidedRoute';
-import { getDrivingHeadingDeg, type Vehicle } from './vehicle';
+import { getDrivingHeadingDeg, isUnconfirmedJump, type Vehicle } from './vehicle';
 
 /** The last point at which the vehicle was on the route, or the route's start. */
 export interface Progress extends RoutePoint {
@@ -109,7 +109,7 @@ export function advanceProgress(
   if (!match) return { ...progress, offsetM: null, unmatchedDistanceM: reachM };
 
   // An outlier would skip a turn, and leave the true position behind the searched range.
-  if (vehicle.hasJumped && !previous.hasJumped && progress.offsetM !== null)
+  if (isUnconfirmedJump(previous, vehicle) && progress.offsetM !== null)
     return { ...progress, unmatchedDistanceM: reachM };
 
   let { stepIndex } = progress;

@@ -14,6 +14,7 @@ import {
 } from './navSession';
 import { hasWithdrawnStep } from './stepPrompts';
 import { createGuidance, replaceGuidance } from './tracking';
+import { isDriving } from './vehicle';
 
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -33,7 +34,10 @@ function applyRetargeting(session: NavSession, previous: Guidance, guidance: Gui
         guidance: { ...guidance, deviation: { ...guidance.deviation, state: 'atEnd' } },
       };
     }
-    return isPastRoute(guidance.deviation) ? session : restartPrompts(session);
+    if (isPastRoute(guidance.deviation)) return session;
+    // A driver who is still rolling through the last turn has just heard it.
+    const isRolling = session.vehicle !== null && isDriving(session.vehicle);
+    return isRolling ? updateVoice(session, { needsIntroduction: true }) : restartPrompts(session);
   }
   return hasWithdrawnStep(session.voice, previous, guidance)
     ? queueMessage(updateVoice(session, { needsIntroduction: true }), 'routeChanged')

@@ -7,7 +7,7 @@ import { createGuidedRoute, type RoutePoint } from './guidedRoute';
 import { joinRoutes, removeInitialRestriction } from './joinRoutes';
 import type { Guidance, NavSession } from './navSession';
 import { advanceProgress, createProgress } from './progress';
-import { isReliable, updateVehicle, type Vehicle } from './vehicle';
+import { isReliable, isUnconfirmedJump, updateVehicle, type Vehicle } from './vehicle';
 
 function trackVehicle(guidance: Guidance, previous: Vehicle, vehicle: Vehicle): Guidance {
   const { guidedRoute } = guidance;
@@ -55,5 +55,8 @@ export function applySample(session: NavSession, sample: LocationSample): NavSes
   const previous = session.vehicle;
   const vehicle = updateVehicle(previous, sample);
   if (!session.guidance || !previous || !isReliable(sample)) return { ...session, vehicle };
+  // An outlier that happens to fall on the route does not join it.
+  if (session.guidance.deviation.state === 'approaching' && isUnconfirmedJump(previous, vehicle))
+    return { ...session, vehicle };
   return { ...session, vehicle, guidance: trackVehicle(session.guidance, previous, vehicle) };
 }

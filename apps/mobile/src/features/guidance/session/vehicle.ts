@@ -37,6 +37,11 @@ export function getDrivingHeadingDeg(vehicle: Vehicle): number | null {
   return isDriving(vehicle) ? vehicle.headingDeg : null;
 }
 
+/** The second of two jumps in a row is the return from an outlier. */
+export function isUnconfirmedJump(previous: Vehicle, vehicle: Vehicle): boolean {
+  return vehicle.hasJumped && !previous.hasJumped;
+}
+
 /** A short run of unreliable fixes leaves `previous` in place. */
 export function updateVehicle(previous: Vehicle | null, sample: LocationSample): Vehicle {
   if (
