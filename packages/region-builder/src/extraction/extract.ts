@@ -8,7 +8,7 @@ import { type Polyline, PolylineStore } from './polylineStore.js';
  * An edge is the part of a road between two junctions. The per-direction lists are indexed by
  * directed edge: `2 * edge` along the way, and `2 * edge + 1` against it.
  */
-export interface Edges {
+interface Edges {
   addresses: NumberList<Float64Array>;
   lengthsM: NumberList<Int32Array>;
   tailNodes: NumberList<Int32Array>;

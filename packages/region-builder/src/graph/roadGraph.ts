@@ -1,4 +1,4 @@
-import { PROFILES } from '@downwind/routing';
+import { type Profile, PROFILES } from '@downwind/routing';
 import { createCostTable, getLinkCost, type WayType } from '@downwind/routing/format';
 
 import type { Extract } from '../extraction/extract.js';
@@ -68,10 +68,7 @@ export function createRoadGraph(extract: Extract, restrictions: TurnRestriction[
   };
 }
 
-export function createCostFunction(
-  graph: RoadGraph,
-  profile: (typeof PROFILES)[number],
-): CostFunction {
+export function createCostFunction(graph: RoadGraph, profile: Profile): CostFunction {
   const { wayTypeTable, lengthsM, wayTypes, endTypes } = graph;
   const types = { wayTypes: wayTypeTable, endTypes: END_TYPES };
   const table = createCostTable(types, PROFILES.indexOf(profile));

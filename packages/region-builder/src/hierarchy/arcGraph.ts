@@ -8,7 +8,7 @@ export const OUT_COST = 1;
 export const IN_COST = 2;
 export const ARC_SIZE = 3;
 
-/** Room for the arc lists that outgrow their place, as a multiple of the initial size. */
+/** Room for the arc lists that outgrow their capacity, as a multiple of the initial size. */
 const RESERVE_FACTOR = 2;
 
 /**

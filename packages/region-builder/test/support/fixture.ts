@@ -51,7 +51,7 @@ export interface RouteOptions {
   excludedAccessPoints?: Point[];
 }
 
-export const HESSE = { lat: 49.9, lon: 8.6 };
+const HESSE = { lat: 49.9, lon: 8.6 };
 export const ENGLAND = { lat: 52.6, lon: -0.6 };
 const BBOX_RADIUS_M = 30_000;
 

@@ -26,7 +26,10 @@ export const LINK_PAGE = {
   drivingSides: 'unsigned',
 } as const satisfies PageSchema;
 
-/** The upward arcs of each vertex of a contraction hierarchy. Vertex `n` is node `n`. */
+/**
+ * The upward arcs of each vertex of a contraction hierarchy. Vertex `n` is node `n`; the vertices
+ * of the core follow on pages of their own.
+ */
 export const HIERARCHY_PAGE = {
   arcStarts: 'delta',
   upperVertices: 'delta',

@@ -42,8 +42,8 @@ interface Selection {
 }
 
 export const MAX_SNAP_DISTANCE_M = 5000;
-/** Exceeds every off-network distance, so a penalized candidate loses against all others. */
-export const LAST_RESORT_PENALTY_M = MAX_SNAP_DISTANCE_M;
+/** Exceeds every off-network distance, so a penalized candidate scores worse than all others. */
+export const LAST_RESORT_PENALTY_M = MAX_SNAP_DISTANCE_M + 1000;
 
 /** The crew carries a basket, so 100 m on foot weigh as much as a detour of about 5 km. */
 const OFF_NETWORK_COST_PER_M = 4 * COST_PER_SECOND;

@@ -20,7 +20,7 @@ export interface Target {
   link: Link;
   tailNode: number;
   fraction: number;
-  /** The cost of the way from the access point to the balloon. */
+  /** The cost of the walk from the access point to the balloon. */
   cost: number;
 }
 
