@@ -121,6 +121,16 @@ describe('excluded access points', () => {
     expect(getEndPoint(route)).toEqual([600, 300]);
   });
 
+  it('do not merely stop earlier on the same way in', () => {
+    const ways = [
+      createRoad('0,0 400,0'),
+      createRoad('400,0 1000,0'),
+      createRoad('0,0 0,400 1000,400'),
+    ];
+    const route = findRoute({ ways }, [0, 0], [600, 40], { excludedAccessPoints: [[600, 0]] });
+    expect(getEndPoint(route)).toEqual([600, 400]);
+  });
+
   it('give no_route when every other way is far from the field', () => {
     const ways = [createRoad('0,0 3000,0'), createRoad('0,0 0,300')];
     const run = () =>

@@ -20,6 +20,7 @@ export interface PlanePoint {
 export interface Projection extends PlanePoint {
   distanceM: number;
   segmentIndex: number;
+  /** 1 only at the polyline's last point. Any other point starts a segment. */
   segmentFraction: number;
 }
 

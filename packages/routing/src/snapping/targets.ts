@@ -1,9 +1,9 @@
 import type { WayType } from '../format/header.js';
 import { getTargetBit } from '../format/pageSchemas.js';
-import { getDistanceM } from '../geometry.js';
+import { getDistanceM, getTurnAngleDeg, RADIANS_PER_DEGREE } from '../geometry.js';
 import type { LatLon, RouteRequest } from '../route.js';
 import { getEdgeFraction } from '../storage/edgeGeometry.js';
-import { getEdgeLinks, type Link, orientFraction } from '../storage/links.js';
+import { getEdgeLinks, getNodeLinks, type Link, orientFraction } from '../storage/links.js';
 import type { ProfileData, RegionData } from '../storage/regionData.js';
 import {
   type Candidate,
@@ -13,7 +13,7 @@ import {
   isStoppingAllowed,
   MAX_SNAP_DISTANCE_M,
 } from './candidates.js';
-import { createLocalPlane, toPlanePoint } from './localPlane.js';
+import { createLocalPlane, type Projection, toPlanePoint } from './localPlane.js';
 
 /** An access point, approached in one direction. */
 export interface Target {
@@ -37,6 +37,7 @@ const RESTRICTED_PENALTY_M = 5;
 const DRIVEWAY_PENALTY_M = 15;
 /** An access point that is this much farther than the excluded ones leads to another field. */
 const MAX_ALTERNATIVE_EXTRA_DISTANCE_M = 1000;
+const MAX_APPROACH_ANGLE_DEG = 85;
 /** A route enters its last link by this much, so that it never ends on the way before it. */
 const MIN_LAST_LEG_M = 3;
 
@@ -55,10 +56,13 @@ export function findTargets(
     scoreMarginM: limits.scoreMarginM,
     maxConnectedCount: limits.maxConnectedCount,
     minObstacleDistanceM: 0,
-    getPenaltyM: (_edge, wayType, projection) =>
-      excludedPoints.some((point) => isSameAccessPoint(point, projection))
-        ? Infinity
-        : getStoppingPenaltyM(wayType),
+    getPenaltyM(edge, wayType, projection) {
+      const isExcluded =
+        excludedPoints.length > 0 &&
+        (excludedPoints.some((point) => isSameAccessPoint(point, projection)) ||
+          isEnRoute(data, profile, edge, projection));
+      return isExcluded ? Infinity : getStoppingPenaltyM(wayType);
+    },
   });
   return candidates.flatMap((candidate) => createTargets(data, candidate));
 }
@@ -68,6 +72,28 @@ function getMaxDistanceM(to: LatLon, excludedAccessPoints: LatLon[]): number {
     ...excludedAccessPoints.map((point) => getDistanceM(point, to)),
   );
   return Math.min(MAX_SNAP_DISTANCE_M, nearestExcludedM + MAX_ALTERNATIVE_EXTRA_DISTANCE_M);
+}
+
+/**
+ * Whether the position is a junction from which a way leads on toward the balloon. Stopping there
+ * only shortens the route to another access point, so it is no alternative way in.
+ */
+function isEnRoute(
+  data: RegionData,
+  profile: ProfileData,
+  edge: number,
+  projection: Projection,
+): boolean {
+  const { segmentIndex, segmentFraction, eastM, northM } = projection;
+  const isAtStart = segmentIndex === 0 && segmentFraction === 0;
+  if (!isAtStart && segmentFraction < 1) return false;
+  const node = getEdgeLinks(data, edge)[isAtStart ? 1 : 0].headNode;
+  const balloonBearingDeg = Math.atan2(-eastM, -northM) / RADIANS_PER_DEGREE;
+  return getNodeLinks(data, node).some(
+    ({ wayType, bearingDeg }) =>
+      wayType.costsPerM[profile.profileIndex] !== null &&
+      Math.abs(getTurnAngleDeg(balloonBearingDeg, bearingDeg)) < MAX_APPROACH_ANGLE_DEG,
+  );
 }
 
 function getStoppingPenaltyM(wayType: WayType): number {
