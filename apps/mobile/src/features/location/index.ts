@@ -1,2 +1,1 @@
 export * from './createLocationFeature';
-export type { LocationAccess } from './locationAccess';

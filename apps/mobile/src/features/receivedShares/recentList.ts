@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { createStoredValue, type StoredValue } from '../storedValue';
 import { FIX_SOURCES, type ReceivedShare } from './receivedShare';
 
-export const MAX_RECENT_SHARES = 20;
+const MAX_RECENT_SHARES = 20;
 
 const fixSchema = v.object({
   shareId: v.string(),
