@@ -51,5 +51,3 @@ export const test = previewTest.extend<{ capture: Capture }, { morningClock: voi
       await setTimeScale(page, 1);
     }),
 });
-
-export { expect };

@@ -23,5 +23,3 @@ export const test = baseTest.extend<{ share: TestShare }, WorkerFixtures>({
   ],
   share: async ({ relay }, use) => use(await startShare(relay)),
 });
-
-export { expect } from '@playwright/test';
