@@ -1,6 +1,8 @@
 import { expect, it } from 'vitest';
 import { createFormatter, formatCoordinates, formatCountdown } from '../src';
 
+const toNoBreakText = (text) => text.replaceAll(' ', '\u00A0');
+
 it.each([
   ['formatDistance', 0, '0 m'],
   ['formatDistance', 43, '45 m'],
@@ -23,7 +25,9 @@ it.each([
   ['formatBearing', 359.6, '000° N'],
   ['formatBearing', -45, '315° NW'],
 ])('metric %s(%s) is %s', (method, value, expected) => {
-  expect(createFormatter({ locale: 'en', units: 'metric' })[method](value).text).toBe(expected);
+  expect(createFormatter({ locale: 'en', units: 'metric' })[method](value).text).toBe(
+    toNoBreakText(expected),
+  );
 });
 
 it.each([
@@ -33,7 +37,9 @@ it.each([
   ['formatVerticalSpeed', -0.02, '0 ft/min'],
   ['formatDistance', 1_420, '1.4 km'],
 ])('aviation %s(%s) is %s', (method, value, expected) => {
-  expect(createFormatter({ locale: 'en', units: 'aviation' })[method](value).text).toBe(expected);
+  expect(createFormatter({ locale: 'en', units: 'aviation' })[method](value).text).toBe(
+    toNoBreakText(expected),
+  );
 });
 
 it.each([
@@ -50,7 +56,9 @@ it.each([
   [119_000, '1 min'],
   [3_900_000, '1 h 5 min'],
 ])('an age of %i ms is %s', (ageMs, expected) => {
-  expect(createFormatter({ locale: 'en', units: 'metric' }).formatAge(ageMs)).toBe(expected);
+  expect(createFormatter({ locale: 'en', units: 'metric' }).formatAge(ageMs)).toBe(
+    toNoBreakText(expected),
+  );
 });
 
 it.each([

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 
 import { EXTERNAL_APPS } from '../features/settings';
 import { useExternalMaps, useFeatures } from '../hooks';
-import { spacing } from '../theme';
+import { dayTheme, indicatorColors, spacing } from '../theme';
 import { Card, ListRow, Notice, SegmentedControl, Text } from '../ui';
 import { OffRoadSelector } from './OffRoadSelector';
 
@@ -73,6 +73,8 @@ export function SettingsPreferences(): ReactElement {
             <Switch
               aria-label={t('voice.title')}
               hitSlop={spacing.md}
+              thumbColor={dayTheme.colors.surface}
+              trackColor={{ false: indicatorColors.neutral, true: indicatorColors.success }}
               value={voice}
               onValueChange={(value) => settings.updateSettings({ voice: value })}
             />

@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCameraFollow } from '../components/map/useCameraFollow';
 import { PilotMap } from '../components/pilot/PilotMap';
@@ -20,7 +20,7 @@ import { selectActiveShare, selectOffersTextMessage, type ActiveShare } from '..
 import { useFeatures, useKeepScreenAwake } from '../hooks';
 import { useAppNavigation } from '../navigation/routes';
 import { spacing } from '../theme';
-import { Button, IconButton, MapHeader, MapPage, StatusCapsule, Text } from '../ui';
+import { Button, IconButton, MapHeader, MapPage, StatusCapsule, Text, useFontScale } from '../ui';
 
 const MIN_ACTION_WIDTH = 132;
 
@@ -36,10 +36,7 @@ function PilotView({ share }: { share: ActiveShare }): ReactElement {
   const cameraFollow = useCameraFollow();
   const offersTextMessage = useSharingState(selectOffersTextMessage);
   // The two buttons stack when a large font leaves no room for their words.
-  const actionStyle = [
-    styles.action,
-    { flexBasis: MIN_ACTION_WIDTH * useWindowDimensions().fontScale },
-  ];
+  const actionStyle = [styles.action, { flexBasis: MIN_ACTION_WIDTH * useFontScale() }];
   useKeepScreenAwake();
 
   return (

@@ -13,10 +13,10 @@ const MAX_SIDE_PANEL_WIDTH = 380;
 const MAX_SIDE_PANEL_FRACTION = 0.52;
 
 interface MapPageProps {
-  /** `padding` is the part of the map that the header and the sheet cover. */
+  /** `padding` is the part of the map that the header, the notices and the sheet cover. */
   renderMap: (padding: EdgeInsets) => ReactNode;
   header: ReactNode;
-  /** Under the header. They do not move the map's camera. */
+  /** Under the header. */
   notices?: ReactNode;
   /** Floating buttons at the lower right. */
   controls?: ReactNode;
@@ -38,23 +38,32 @@ export function MapPage({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [noticesHeight, setNoticesHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
 
   const isLandscape = frame.width > frame.height;
   const panelWidth = Math.min(MAX_SIDE_PANEL_WIDTH, frame.width * MAX_SIDE_PANEL_FRACTION);
-  const padding = useMemo<EdgeInsets>(
+  const overlayInsets = useMemo<EdgeInsets>(
     () =>
       isLandscape
         ? { ...insets, left: insets.left + panelWidth }
         : { ...insets, top: insets.top + headerHeight, bottom: sheetHeight },
     [isLandscape, insets, panelWidth, headerHeight, sheetHeight],
   );
+  const padding = useMemo(
+    () => ({ ...overlayInsets, top: overlayInsets.top + noticesHeight }),
+    [overlayInsets, noticesHeight],
+  );
 
   return (
     <View style={[styles.page, { backgroundColor: colors.fill }]}>
       <View style={StyleSheet.absoluteFill}>{renderMap(padding)}</View>
-      <View pointerEvents="box-none" style={[styles.overlay, padding]}>
-        <View pointerEvents="box-none" style={styles.notices}>
+      <View pointerEvents="box-none" style={[styles.overlay, overlayInsets]}>
+        <View
+          pointerEvents="box-none"
+          onLayout={(event) => setNoticesHeight(event.nativeEvent.layout.height)}
+          style={styles.notices}
+        >
           {notices}
         </View>
         <View pointerEvents="box-none" style={styles.controls}>

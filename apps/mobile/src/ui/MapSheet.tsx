@@ -34,7 +34,7 @@ export function MapSheet({
     HANDLE_HEIGHT + Math.min(summaryHeight, frame.height * MAX_COLLAPSED_FRACTION);
   const expandedHeight = Math.min(
     HANDLE_HEIGHT + contentHeight,
-    frame.height - insets.top - spacing.lg,
+    frame.height - insets.top - spacing.xs,
   );
   const isExpandable = expandedHeight > collapsedHeight + 1;
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { typography, useTheme, type ColorName, type TextVariant, type Tone } from '../theme';
+import { MAX_FONT_SCALE } from './useFontScale';
 
 /** Large type is already legible, so it grows less with the system font size than body text. */
 const LARGE_TYPE_SIZE = 22;
@@ -26,7 +27,7 @@ export function Text({
   const textStyle = typography[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={(textStyle.fontSize ?? 0) >= LARGE_TYPE_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={(textStyle.fontSize ?? 0) >= LARGE_TYPE_SIZE ? 1.3 : MAX_FONT_SCALE}
       style={[
         textStyle,
         { color: tone ? theme.tones[tone].text : theme.colors[color] },

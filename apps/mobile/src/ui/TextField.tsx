@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { radii, spacing, typography, useTheme } from '../theme';
 import { Text } from './Text';
+import { MAX_FONT_SCALE } from './useFontScale';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -19,6 +20,7 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
       <Text variant="bodyStrong">{label}</Text>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, { borderColor, color: colors.text }]}
         {...inputProps}
       />

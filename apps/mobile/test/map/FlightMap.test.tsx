@@ -85,6 +85,17 @@ describe('rendering', () => {
     expect(map.props.camera?.center.lon).toBeCloseTo(9.05);
   });
 
+  it('leaves the driven part of the route out of the frame', async () => {
+    const point = { lat: ORIGIN.lat, lon: 9.05 };
+    const { map } = await renderMap({
+      camera: { mode: 'fit', points: [point] },
+      route: createRoute(1001),
+      routeProgress: { segmentIndex: 500, point },
+    });
+
+    expect(map.props.camera?.center.lon).toBeCloseTo(9.075, 3);
+  });
+
   it('neither glides nor pulses with reduced motion', async () => {
     const { map } = await renderMap({ balloon: BALLOON });
 
@@ -98,7 +109,7 @@ describe('rendering', () => {
     const labels = map.props.sources.driftLabels.features.map(
       ({ properties }) => properties?.label,
     );
-    expect(labels.filter(Boolean)).toEqual(['est. 5 min', 'est. 10 min']);
+    expect(labels.filter(Boolean)).toEqual(['est. 5\u00A0min', 'est. 10\u00A0min']);
   });
 
   it.each(['live', 'stale', 'landed'] as const)('draws a %s balloon', async (status) => {

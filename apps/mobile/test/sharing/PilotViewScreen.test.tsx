@@ -92,9 +92,9 @@ describe('map', () => {
 
   it.each([
     [0, 13],
-    [2.5, 12.5],
-    [10, 11.5],
-  ])('at %d m/s has zoom %d', async (speedMs, expectedZoom) => {
+    [2.5, 12.21],
+    [10, 11.21],
+  ])('at %d m/s has zoom %d on a screen 320 points wide', async (speedMs, expectedZoom) => {
     const { map } = await renderInFlight({ speedMs });
     expect(map.props.camera?.zoom).toBeCloseTo(expectedZoom);
   });

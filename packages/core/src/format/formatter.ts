@@ -10,11 +10,12 @@ export const METERS_PER_FOOT = 0.3048;
 const METERS_PER_NAUTICAL_MILE = 1852;
 /** U+2212 has the width of the plus sign, so a readout does not shift when its sign changes. */
 const MINUS_SIGN = '−';
+const NO_BREAK_SPACE = '\u00A0';
 
 export interface Readout {
   value: string;
   unit: string;
-  /** Value and unit in one string. */
+  /** Value and unit in one string that does not break across lines. */
   text: string;
 }
 
@@ -95,7 +96,9 @@ export function createFormatter({ locale, units }: FormatterOptions): Formatter 
 
     formatAge(ageMs) {
       const ageS = Math.floor(ageMs / 1000);
-      return ageS < 60 ? `${ageS} ${unit.second}` : formatMinutes(Math.floor(ageS / 60)).text;
+      return ageS < 60
+        ? createReadout(`${ageS}`, unit.second).text
+        : formatMinutes(Math.floor(ageS / 60)).text;
     },
 
     formatAltitude: acceptNull((altitudeM) => formatLength(altitudeM)),
@@ -138,7 +141,7 @@ function createNumberFormat(locale: string, decimalCount: number): Intl.NumberFo
 }
 
 function createReadout(value: string, unit: string): Readout {
-  return { value, unit, text: `${value} ${unit}` };
+  return { value, unit, text: `${value} ${unit}`.replaceAll(' ', NO_BREAK_SPACE) };
 }
 
 function acceptNull(format: (value: number) => Readout): (value: number | null) => Readout {

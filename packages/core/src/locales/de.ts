@@ -59,7 +59,7 @@ export const de: CoreTranslations = {
   },
   drift: {
     estimate: 'Geschätzte Drift',
-    minutes: 'ca. {{minutes}} Min.',
+    minutes: 'ca. {{minutes}}\u00A0Min.',
   },
   invalidText: {
     empty: 'Füge zuerst einen Link oder Koordinaten ein.',

@@ -57,7 +57,7 @@ export const en = {
   },
   drift: {
     estimate: 'Estimated drift',
-    minutes: 'est. {{minutes}} min',
+    minutes: 'est. {{minutes}}\u00A0min',
   },
   invalidText: {
     empty: 'Paste a link or coordinates first.',

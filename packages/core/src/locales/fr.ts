@@ -59,7 +59,7 @@ export const fr: CoreTranslations = {
   },
   drift: {
     estimate: 'Dérive estimée',
-    minutes: 'env. {{minutes}} min',
+    minutes: 'env. {{minutes}}\u00A0min',
   },
   invalidText: {
     empty: 'Collez d’abord un lien ou des coordonnées.',

@@ -59,7 +59,7 @@ export const tr: CoreTranslations = {
   },
   drift: {
     estimate: 'Tahmini sürüklenme',
-    minutes: 'tahmini {{minutes}} dk',
+    minutes: 'tahmini {{minutes}}\u00A0dk',
   },
   invalidText: {
     empty: 'Önce bir bağlantı veya koordinat yapıştırın.',

@@ -96,6 +96,9 @@ function createDriftLayers(colors: MapColors, labelFont: string[]): LayerSpecifi
         'text-field': ['get', 'label'],
         'text-font': labelFont,
         'text-size': 12,
+        // Two short lines fit between a framed mark and the screen's edge.
+        'text-max-width': 4,
+        'text-line-height': 1.1,
         'text-anchor': ['get', 'labelAnchor'],
         'text-radial-offset': 0.9,
       },

@@ -55,8 +55,8 @@ export function createPathData(points: readonly LatLon[]): FeatureCollection {
 /** Puts a label below or beside a line with this bearing on a north-up map, clear of the line. */
 function getLabelAnchor(bearingDeg: number): string {
   const axisDeg = bearingDeg % 180;
-  if (axisDeg < 70) return 'top-left';
-  return axisDeg < 110 ? 'top' : 'top-right';
+  if (axisDeg < 55) return 'top-left';
+  return axisDeg < 125 ? 'top' : 'top-right';
 }
 
 /** Data for both `drift` and `driftLabels`. */

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { selectSessionFor } from '../../features/guidance';
 import { selectLocationAccess } from '../../features/location';
 import type { ReceivedShare } from '../../features/receivedShares';
 import {
@@ -18,7 +19,7 @@ import {
   type BalloonOverlay,
 } from '../../hooks';
 import { useLocationIntent } from '../../navigation/useLocationIntent';
-import { Button, IconButton, MapHeader, MapPage, Text } from '../../ui';
+import { Button, IconButton, MapHeader, MapPage, Text, useFontScale } from '../../ui';
 import { HandOffSheet } from '../HandOffSheet';
 import type { CameraTarget } from '../map/camera';
 import { FlightMap } from '../map/FlightMap';
@@ -31,7 +32,7 @@ import { BalloonTiles } from './BalloonTiles';
 import { RoutePreviewCaption } from './RoutePreviewCaption';
 import { useRoutePreview } from './useRoutePreview';
 
-/** On a lower screen, the tiles move below "Go to balloon" so that it stays in view. */
+/** On a lower screen or with a larger font, the tiles move below "Go to balloon" so that it stays in view. */
 const MIN_FULL_SHEET_FRAME_HEIGHT = 640;
 /** Shows about five minutes of drift on each side of the balloon. */
 const OVERVIEW_ZOOM = 12;
@@ -41,9 +42,9 @@ function getOverviewCamera(
   ownPosition: LatLon | null,
 ): CameraTarget | null {
   if (balloon && ownPosition) {
-    return { mode: 'fit', points: [balloon, ownPosition, drift?.in5Minutes ?? balloon] };
+    return { mode: 'fit', points: [balloon, ownPosition, drift?.in10Minutes ?? balloon] };
   }
-  const point = balloon ?? ownPosition;
+  const point = drift?.in5Minutes ?? balloon ?? ownPosition;
   return point && { mode: 'center', point, zoom: OVERVIEW_ZOOM };
 }
 
@@ -54,12 +55,15 @@ interface BalloonMapProps {
 
 export function BalloonMap({ share, onBack }: BalloonMapProps): ReactElement {
   const { t } = useTranslation(['crew', 'common', 'core']);
-  const { location, routing, settings } = useFeatures();
+  const { guidance, location, routing, settings } = useFeatures();
   const { logError } = useServices();
   const { shareId, lastFix: fix } = share;
   useWatchedShare(shareId);
 
-  const [profile, setProfile] = useState(settings.store.getState().defaultProfile);
+  const [profile, setProfile] = useState(
+    selectSessionFor(guidance.store.getState(), shareId)?.profile ??
+      settings.store.getState().defaultProfile,
+  );
   const [handOff, setHandOff] = useState<'automatic' | 'requested' | null>(null);
   const hasLocationAccess = useStore(location.store, selectLocationAccess) === 'available';
   const ownLocation = useOwnLocation();
@@ -69,7 +73,7 @@ export function BalloonMap({ share, onBack }: BalloonMapProps): ReactElement {
   const { isFollowing, suspendFollowing, resumeFollowing } = useCameraFollow();
   const runLocationIntent = useLocationIntent();
   const camera = getOverviewCamera(overlay, ownPosition);
-  const isCompact = useSafeAreaFrame().height < MIN_FULL_SHEET_FRAME_HEIGHT;
+  const isCompact = useSafeAreaFrame().height / useFontScale() < MIN_FULL_SHEET_FRAME_HEIGHT;
   const tiles = fix ? <BalloonTiles fix={fix} ownPosition={ownPosition} /> : undefined;
 
   async function goToBalloon(target: LatLon): Promise<void> {

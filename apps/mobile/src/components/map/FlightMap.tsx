@@ -26,7 +26,7 @@ export type FlightMapProps = MarkerContent &
 
 const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
-/** A fit includes the route, and following on foot keeps the balloon in view. */
+/** A fit includes the rest of the route, and following on foot keeps the balloon in view. */
 function resolveCameraTarget(
   { camera, balloon, isOnFoot }: FlightMapProps,
   routeCorners: LatLon[],
@@ -54,7 +54,11 @@ function MapContent(props: FlightMapProps & { isVisible: boolean }): ReactElemen
   const { regionSources, setViewport } = useRegionSources();
   const padding = useStableValue({ ...NO_PADDING, ...props.padding });
 
-  const routeCorners = useMemo(() => getCorners(route?.geometry.map(toLatLon) ?? []), [route]);
+  const startIndex = props.camera?.mode === 'fit' ? (props.routeProgress?.segmentIndex ?? 0) : 0;
+  const routeCorners = useMemo(
+    () => getCorners(route?.geometry.slice(startIndex).map(toLatLon) ?? []),
+    [route, startIndex],
+  );
   const target = resolveCameraTarget(props, routeCorners);
   const move = target && getCameraMove(target, padding, measuredSize ?? windowSize);
   const cameraMove = useStableValue(move && isMotionReduced ? { ...move, durationMs: 0 } : move);

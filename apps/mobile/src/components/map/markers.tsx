@@ -115,12 +115,7 @@ export interface MarkerContent {
 export function createMarkers(content: MarkerContent, isMotionReduced: boolean): MapMarker[] {
   const { balloon, ownPosition, ownMarker = 'dot', blockedPoints = [] } = content;
   const glideMs = isMotionReduced ? 0 : GLIDE_DURATION_MS;
-  const markers: MapMarker[] = blockedPoints.map((point, index) => ({
-    ...BLOCKED_IMAGE,
-    id: `blocked-${index}`,
-    point,
-    glideMs: 0,
-  }));
+  const markers: MapMarker[] = [];
   if (ownPosition) {
     markers.push({
       ...OWN_POSITION_IMAGES[ownMarker],
@@ -129,6 +124,10 @@ export function createMarkers(content: MarkerContent, isMotionReduced: boolean):
       glideMs,
       headingDeg: ownMarker === 'vehicle' ? (ownPosition.headingDeg ?? 0) : undefined,
     });
+  }
+  // A road is blocked just ahead of the vehicle, whose larger marker would hide the sign.
+  for (const [index, point] of blockedPoints.entries()) {
+    markers.push({ ...BLOCKED_IMAGE, id: `blocked-${index}`, point, glideMs: 0 });
   }
   if (balloon) {
     markers.push({

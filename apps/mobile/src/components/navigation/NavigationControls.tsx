@@ -5,14 +5,14 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { isActive, type NavSession } from '../../features/guidance';
 import { useFeatures } from '../../hooks';
 import { spacing } from '../../theme';
-import { IconButton } from '../../ui';
+import { IconButton, useFontScale } from '../../ui';
 import type { CameraMode } from './NavigationMap';
 
 /** Window height over font scale. Below it, banner and sheet leave no room for a column. */
@@ -34,7 +34,7 @@ export function NavigationControls({
   const isVoiceOn = useStore(settings.store, (state) => state.voice);
   const isRunning = isActive(session);
   const frame = useSafeAreaFrame();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isRow = frame.height > frame.width && frame.height / fontScale < MIN_COLUMN_HEIGHT;
   return (
     <View pointerEvents="box-none" style={[styles.controls, isRow && styles.row]}>

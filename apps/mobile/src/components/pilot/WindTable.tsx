@@ -1,13 +1,13 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getBandMovement, isInBand, selectIsSharing, type WindBand } from '../../features/sharing';
 import { useFeatures, useFormatter } from '../../hooks';
 import { radii, spacing, useTheme } from '../../theme';
-import { Readout, Text } from '../../ui';
+import { Readout, Text, useFontScale } from '../../ui';
 import { useSharingState } from './useSharingState';
 
 const MIN_RANGE_WIDTH = 76;
@@ -53,7 +53,7 @@ const WindRow = memo(function WindRow({
 }): ReactElement {
   const { t } = useTranslation('pilot');
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const formatter = useFormatter();
   const { speedMs, courseDeg } = getBandMovement(band);
   const range = `${formatter.formatAltitude(band.lowerAltitudeM).value}–${formatter.formatAltitude(band.upperAltitudeM).text}`;
