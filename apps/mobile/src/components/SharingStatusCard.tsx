@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import RouteIcon from 'lucide-react-native/icons/route';
@@ -14,6 +15,7 @@ import { useFeatures } from '../hooks';
 import { IconButton, IconDisc } from '../ui';
 import { DeletionNotice } from './pilot/DeletionNotice';
 import { useCountdown } from './pilot/useCountdown';
+import { useExpiryWarning } from './pilot/useExpiryWarning';
 import { useFlightTimes } from './pilot/useFlightTimes';
 import { useSharingState } from './pilot/useSharingState';
 import { useUploadStatus } from './pilot/useUploadStatus';
@@ -34,6 +36,14 @@ export function SharingStatusCard({
   const share = useSharingState((state) => state.share);
   const isDeletionPending = useSharingState(selectDeletionStatus) === 'pending';
   const hasFlight = useSharingState(selectHasFinishedFlight);
+  const dismissButton = (
+    <IconButton
+      variant="plain"
+      icon={X}
+      label={t('home.dismiss')}
+      onPress={sharing.dismissOutcome}
+    />
+  );
 
   return (
     <>
@@ -50,14 +60,15 @@ export function SharingStatusCard({
           title={t('ended.expired')}
           leading={<IconDisc icon={Hourglass} tone="danger" />}
           onPress={onOpenShare}
-          action={
-            <IconButton
-              variant="plain"
-              icon={X}
-              label={t('home.dismiss')}
-              onPress={sharing.dismissExpiry}
-            />
-          }
+          action={dismissButton}
+        />
+      )}
+      {share.status === 'failed' && (
+        <StatusRow
+          title={t('failed.title')}
+          leading={<IconDisc icon={CloudOff} tone="warning" />}
+          onPress={onOpenShare}
+          action={dismissButton}
         />
       )}
       {isDeletionPending && <DeletionNotice />}
@@ -76,11 +87,18 @@ function ActiveShareRow({
   const { t } = useTranslation('pilot');
   const { label, tone } = useUploadStatus();
   const countdown = useCountdown(share);
+  const expiryWarning = useExpiryWarning(share);
   return (
     <StatusRow
-      title={t('home.sharing')}
+      title={expiryWarning ?? t('home.sharing')}
       subtitle={t('countdown.statusLine', { status: label, countdown })}
-      leading={<IconDisc icon={RadioTower} tone={tone} />}
+      leading={
+        expiryWarning === null ? (
+          <IconDisc icon={RadioTower} tone={tone} />
+        ) : (
+          <IconDisc icon={Hourglass} tone="warning" />
+        )
+      }
       onPress={onPress}
     />
   );

@@ -207,6 +207,22 @@ describe('Home', () => {
     expect(screen.getByText('Deletion pending')).toBeVisible();
   });
 
+  it('warns from 30 min before the expiry', async () => {
+    const { jumpBy } = await renderShareScreen();
+    await pressButton('Back');
+    await jumpBy(SHARE_LIFETIME_MS - 30 * 60_000);
+    expect(screen.getByText('Share expires in 30 min')).toBeVisible();
+  });
+
+  it('says that the link could not be created after the pilot has gone back', async () => {
+    const services = createTestServices();
+    stallRequests(services, '/shares');
+    const { advanceBy } = await renderShareScreen(services);
+    await pressButton('Back');
+    await advanceBy(10_000);
+    expect(screen.getByText('Your position is not being shared')).toBeVisible();
+  });
+
   it('shows an expiry until it is dismissed', async () => {
     const { jumpBy } = await renderShareScreen();
     await pressButton('Back');

@@ -30,7 +30,9 @@ describe('vertical speed', () => {
   it('measures against the altitude of 5 s ago', () => {
     const instruments = readInstruments(
       [0, { altM: 400 }],
+      [4, { altM: 450 }],
       [5, { altM: 510 }],
+      [6, { altM: 470 }],
       [9, { altM: 490 }],
       [10, { altM: 500 }],
     );

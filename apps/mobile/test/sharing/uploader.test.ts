@@ -211,6 +211,12 @@ describe('fix contents', () => {
     expect(pilot.getUploads().map(({ accuracyM }) => accuracyM)).toEqual([5, 5]);
   });
 
+  it('never sends a cached position from before the share', async () => {
+    const pilot = await createSharingPilot();
+    await pilot.flight.emitFix({ timestampMs: pilot.clock.getTimeMs() - 3_600_000 });
+    expect(pilot.getUploads()).toEqual([]);
+  });
+
   it('sends an inaccurate position when there is no other', async () => {
     const pilot = await createSharingPilot();
     await pilot.flight.emitFix({ accuracyM: 1200 });

@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { selectLocationAccess } from '../../features/location';
-import { getRemainingMs, type ActiveShare, type SharingState } from '../../features/sharing';
-import { useFeatures, useTimeSelector } from '../../hooks';
+import type { ActiveShare, SharingState } from '../../features/sharing';
+import { useFeatures } from '../../hooks';
 import { Notice } from '../../ui';
 import { LocationNotice } from '../LocationNotice';
+import { useExpiryWarning } from './useExpiryWarning';
 import { useSharingState } from './useSharingState';
 
-const EXPIRY_WARNING_MINUTES = 30;
 const LOW_BATTERY_PERCENT = 15;
 
 interface ShareWarningsProps {
@@ -34,9 +34,7 @@ export function ShareWarnings({ share, isFloating = false }: ShareWarningsProps)
     useStore(useFeatures().location.store, selectLocationAccess) === 'available';
   const gpsProblem = useSharingState(selectGpsProblem);
   const batteryPercent = useSharingState((state) => state.batteryPercent);
-  const remainingMinutes = useTimeSelector((timeMs) =>
-    Math.ceil(getRemainingMs(share, timeMs) / 60_000),
-  );
+  const expiryWarning = useExpiryWarning(share);
 
   return (
     <>
@@ -50,11 +48,11 @@ export function ShareWarnings({ share, isFloating = false }: ShareWarningsProps)
           isFloating={isFloating}
         />
       )}
-      {remainingMinutes <= EXPIRY_WARNING_MINUTES && (
+      {expiryWarning !== null && (
         <Notice
           tone="warning"
           icon={Hourglass}
-          title={t('expiring.title', { minutes: remainingMinutes })}
+          title={expiryWarning}
           body={isFloating ? undefined : t('expiring.body')}
           isFloating={isFloating}
         />

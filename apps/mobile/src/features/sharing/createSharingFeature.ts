@@ -9,6 +9,7 @@ import { createCrewMessages, type CrewMessages } from './crewMessages';
 import { createDeletionSender } from './deletionSender';
 import { createFlightRecorder } from './flightRecorder';
 import { applySample } from './instruments';
+import { createShareClock } from './shareClock';
 import { createShareLifecycle } from './shareLifecycle';
 import {
   INITIAL_SHARING_STATE,
@@ -30,7 +31,8 @@ export interface SharingFeature extends CrewMessages {
   startSharing(): void;
   stopSharing(): void;
   setLanded(isLanded: boolean): void;
-  dismissExpiry(): void;
+  /** Clears an expired or failed share from Home. */
+  dismissOutcome(): void;
   /** Opens the share sheet with the flight as GPX. */
   exportFlight(): Promise<void>;
   deleteFlight(): Promise<void>;
@@ -59,6 +61,7 @@ export function createSharingFeature(dependencies: SharingDependencies): Sharing
   const context = { ...dependencies, store, writeTokens: createWriteTokens(dependencies) };
   const restoreShare = persistSharing(store, dependencies);
   const lifecycle = createShareLifecycle(context);
+  const shareClock = createShareClock({ ...context, onTimeOver: lifecycle.expireShare });
   const recorder = createFlightRecorder(context);
   const uploader = createUploader({ ...context, onShareRefused: lifecycle.expireShare });
   const deletionSender = createDeletionSender(context);
@@ -67,22 +70,15 @@ export function createSharingFeature(dependencies: SharingDependencies): Sharing
   let cancelGpsTimer: (() => void) | undefined;
 
   async function runDueWork(): Promise<void> {
-    await lifecycle.checkExpiry();
+    await shareClock.syncIfDue();
     await Promise.all([uploader.runIfDue(), deletionSender.runIfDue()]);
-  }
-
-  /** Otherwise the relay would ignore each fix until the device clock has caught up. */
-  function compensateClockSetBack(sample: LocationSample): void {
-    const previousTimeMs = store.getState().instruments.latestSample?.timestampMs ?? -Infinity;
-    const wasSetBack = previousTimeMs > Math.max(sample.timestampMs, clock.getTimeMs());
-    if (wasSetBack) lifecycle.shiftClockOffset(previousTimeMs - sample.timestampMs + 1);
   }
 
   async function applySamples(samples: LocationSample[]): Promise<void> {
     const state = store.getState();
     const [firstSample] = samples;
     if (!selectIsSharing(state) || !firstSample) return;
-    compensateClockSetBack(firstSample);
+    shareClock.compensateSetBack(firstSample);
     const instruments = samples.reduce(applySample, state.instruments);
     store.setState({ instruments, isGpsLost: false });
     cancelGpsTimer?.();
@@ -98,10 +94,10 @@ export function createSharingFeature(dependencies: SharingDependencies): Sharing
     cancelGpsTimer?.();
     samplesBeforeRegistration = [];
     const share = await lifecycle.createShare();
-    if (!share) return deletionSender.runIfDue();
+    if (!share) return deletionSender.runNow();
     await Promise.all([
       recorder.beginFlight(share, samplesBeforeRegistration.splice(0)),
-      lifecycle.checkExpiry(),
+      shareClock.syncIfDue(),
       uploader.runNow(),
     ]);
   }
@@ -121,7 +117,7 @@ export function createSharingFeature(dependencies: SharingDependencies): Sharing
 
     async restore() {
       await Promise.all([restoreShare().catch(logError), recorder.restoreFlight().catch(logError)]);
-      await lifecycle.checkExpiry();
+      await shareClock.checkExpiry();
       deletionSender.runNow().catch(logError);
     },
 
@@ -141,9 +137,8 @@ export function createSharingFeature(dependencies: SharingDependencies): Sharing
       uploader.runNow().catch(logError);
     },
 
-    dismissExpiry() {
-      if (store.getState().share.status === 'expired')
-        store.setState({ share: { status: 'idle' } });
+    dismissOutcome() {
+      if (!selectIsSharing(store.getState())) store.setState({ share: { status: 'idle' } });
     },
   };
 }

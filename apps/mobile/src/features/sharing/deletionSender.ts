@@ -19,14 +19,14 @@ export function createDeletionSender(dependencies: DeletionSenderDependencies): 
 
   /** Returns false if another attempt is needed. */
   async function sendDeletion(deletion: PendingDeletion): Promise<boolean> {
-    if (getRemainingMs(deletion, clock.getTimeMs()) === 0) return true;
     try {
       const writeToken = await writeTokens.getToken(deletion.id);
       if (writeToken !== null) await relay.deleteShare(deletion.id, writeToken);
       return true;
     } catch (error) {
       if (!(error instanceof RelayError)) logError(error);
-      return isRelayError(error, 'invalid_token', 'share_not_found');
+      const hasExpired = getRemainingMs(deletion, clock.getTimeMs()) === 0;
+      return hasExpired || isRelayError(error, 'invalid_token', 'share_not_found');
     }
   }
 

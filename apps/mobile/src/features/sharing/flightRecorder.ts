@@ -1,14 +1,17 @@
-import { isAccurateFix, REQUEST_TIMEOUT_MS, SHARE_LIFETIME_MS } from '@downwind/core';
+import { getRelayTimeMs, isAccurateFix, REQUEST_TIMEOUT_MS } from '@downwind/core';
 
 import type { LocationSample } from '../../services/LocationProvider';
 import type { Services } from '../../services/Services';
-import { EMPTY_FLIGHT, extendFlight } from './flight/flight';
+import { EMPTY_FLIGHT, extendFlight, type Flight } from './flight/flight';
 import { createFlightPathLog } from './flight/flightPathLog';
 import type { FlightPathPoint } from './flight/flightPathPoint';
 import { createGpxFile } from './flight/gpx';
-import type { ActiveShare, SharingStore } from './sharingState';
+import { getEarliestTapTimeMs, type ActiveShare, type SharingStore } from './sharingState';
 
-type FlightRecorderDependencies = Pick<Services, 'flightPathFile' | 'shareSheet' | 'logError'> & {
+type FlightRecorderDependencies = Pick<
+  Services,
+  'clock' | 'flightPathFile' | 'shareSheet' | 'logError'
+> & {
   store: SharingStore;
 };
 
@@ -23,7 +26,7 @@ export interface FlightRecorder {
 
 /** Keeps the store's `flight` and the log file in step. */
 export function createFlightRecorder(dependencies: FlightRecorderDependencies): FlightRecorder {
-  const { store, flightPathFile, shareSheet, logError } = dependencies;
+  const { store, clock, flightPathFile, shareSheet, logError } = dependencies;
   const log = createFlightPathLog(flightPathFile);
 
   async function recordSamples(
@@ -33,8 +36,7 @@ export function createFlightRecorder(dependencies: FlightRecorderDependencies): 
     // The ride home in the retrieve vehicle is not part of the flight.
     if (share.isLanded) return;
     const { flight } = store.getState();
-    // The location service can start with a cached position, or repeat one after a restart.
-    const minTimeMs = flight.lastPoint?.timeMs ?? getEarliestTapTimeMs(share);
+    const minTimeMs = getMinTimeMs(flight, share, getRelayTimeMs(clock, share));
     const points = samples
       .filter(isAccurateFix)
       .map((sample) => toFlightPathPoint(sample, share))
@@ -68,8 +70,11 @@ export function createFlightRecorder(dependencies: FlightRecorderDependencies): 
   };
 }
 
-function getEarliestTapTimeMs(share: ActiveShare): number {
-  return share.expiresAtMs - SHARE_LIFETIME_MS - REQUEST_TIMEOUT_MS;
+/** The location service can start with a cached position, or repeat one after a restart. */
+function getMinTimeMs({ lastPoint }: Flight, share: ActiveShare, relayTimeMs: number): number {
+  // A point lies in the future if it was recorded before a clock change was noticed.
+  const isLastPointValid = lastPoint && lastPoint.timeMs <= relayTimeMs + REQUEST_TIMEOUT_MS;
+  return isLastPointValid ? lastPoint.timeMs : getEarliestTapTimeMs(share);
 }
 
 function toFlightPathPoint(sample: LocationSample, share: ActiveShare): FlightPathPoint {

@@ -9,7 +9,6 @@ import {
 
 import type { Services } from '../../services/Services';
 import {
-  getRemainingMs,
   INITIAL_SHARING_STATE,
   selectActiveShare,
   selectIsSharing,
@@ -32,16 +31,11 @@ export interface ShareLifecycle {
   createShare(): Promise<ActiveShare | null>;
   stopShare(): void;
   expireShare(): Promise<void>;
-  /** Expires the active share if its time is over, and otherwise restarts the expiry timer. */
-  checkExpiry(): Promise<void>;
-  /** Keeps the active share on the relay's time after the device clock was set back. */
-  shiftClockOffset(shiftMs: number): void;
 }
 
 /** The transitions of `Share['status']`. */
 export function createShareLifecycle(dependencies: ShareLifecycleDependencies): ShareLifecycle {
   const { store, relay, writeTokens, apiUrl, clock, device, logError } = dependencies;
-  let cancelExpiryTimer: (() => void) | undefined;
 
   async function registerShare(): Promise<ActiveShare> {
     const created = await relay.createShare(
@@ -92,7 +86,6 @@ export function createShareLifecycle(dependencies: ShareLifecycleDependencies): 
 
   function stopShare(): void {
     const { share } = store.getState();
-    cancelExpiryTimer?.();
     if (share.status === 'creating') store.setState({ share: { status: 'stopped' } });
     if (share.status !== 'active') return;
     // One update, so that no stored state has the share stopped without its deletion.
@@ -105,27 +98,11 @@ export function createShareLifecycle(dependencies: ShareLifecycleDependencies): 
   async function expireShare(): Promise<void> {
     const share = selectActiveShare(store.getState());
     if (!share) return;
-    cancelExpiryTimer?.();
     store.setState({ share: { status: 'expired' } });
     await writeTokens.removeToken(share.id);
   }
 
-  async function checkExpiry(): Promise<void> {
-    const share = selectActiveShare(store.getState());
-    if (!share) return;
-    const remainingMs = getRemainingMs(share, clock.getTimeMs());
-    if (remainingMs === 0) return expireShare();
-    cancelExpiryTimer?.();
-    cancelExpiryTimer = clock.startTimer(() => void checkExpiry(), remainingMs);
-  }
-
-  function shiftClockOffset(shiftMs: number): void {
-    const share = selectActiveShare(store.getState());
-    if (share)
-      store.setState({ share: { ...share, clockOffsetMs: share.clockOffsetMs + shiftMs } });
-  }
-
-  return { createShare, stopShare, expireShare, checkExpiry, shiftClockOffset };
+  return { createShare, stopShare, expireShare };
 }
 
 function getCause(error: unknown): RegistrationFailure {

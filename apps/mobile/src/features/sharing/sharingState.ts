@@ -1,4 +1,4 @@
-import { SHARE_LIFETIME_MS, type PositionFix } from '@downwind/core';
+import { REQUEST_TIMEOUT_MS, SHARE_LIFETIME_MS, type PositionFix } from '@downwind/core';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { EMPTY_FLIGHT, type Flight } from './flight/flight';
@@ -79,7 +79,7 @@ export function selectHasFinishedFlight(state: SharingState): boolean {
 /** A text message helps when data does not get through, and to report the landing site. */
 export function selectOffersTextMessage(state: SharingState): boolean {
   const isUseful = state.upload.status === 'queued' || selectActiveShare(state)?.isLanded === true;
-  return isUseful && state.instruments.latestSample !== null;
+  return isUseful && getCurrentFix(state) !== null;
 }
 
 /** `deleting` during the first attempt, `pending` after a failed one. */
@@ -96,11 +96,18 @@ export function getRemainingMs(share: ShareExpiry, deviceTimeMs: number): number
   return Math.min(SHARE_LIFETIME_MS, Math.max(0, remainingMs));
 }
 
+/** On the relay's clock. An earlier position is a cached one, and not part of the share. */
+export function getEarliestTapTimeMs(share: ShareExpiry): number {
+  return share.expiresAtMs - SHARE_LIFETIME_MS - REQUEST_TIMEOUT_MS;
+}
+
 /** The fix that the crew should have now. Null without an active share or a position. */
 export function getCurrentFix(state: SharingState): PositionFix | null {
   const share = selectActiveShare(state);
   const sample = getBestSample(state.instruments);
   if (!share || !sample) return null;
+  const recordedAtMs = sample.timestampMs + share.clockOffsetMs;
+  if (recordedAtMs <= getEarliestTapTimeMs(share)) return null;
   return {
     shareId: share.id,
     lat: sample.lat,
@@ -109,7 +116,7 @@ export function getCurrentFix(state: SharingState): PositionFix | null {
     speedMs: sample.speedMs,
     courseDeg: state.instruments.trackDeg,
     accuracyM: sample.accuracyM,
-    recordedAt: new Date(sample.timestampMs + share.clockOffsetMs).toISOString(),
+    recordedAt: new Date(recordedAtMs).toISOString(),
     isLanded: share.isLanded,
     batteryPercent: state.batteryPercent ?? undefined,
   };

@@ -32,7 +32,7 @@ export const EMPTY_FLIGHT: Flight = {
   displayPath: [],
 };
 
-/** `points` are in time order and newer than `flight.lastPoint`. */
+/** `points` are in the order of their recording, and follow `flight.lastPoint`. */
 export function extendFlight(flight: Flight, points: readonly FlightPathPoint[]): Flight {
   const displayPath = extendDisplayPath(flight.displayPath, points);
   return points.reduce(addPoint, { ...flight, displayPath });

@@ -35,7 +35,8 @@ export function addWindLeg(
   end: FlightPathPoint,
 ): WindBands {
   const durationS = (end.timeMs - start.timeMs) / 1000;
-  if (start.altM === null || end.altM === null || durationS > MAX_LEG_DURATION_S) return bands;
+  const isDurationUsable = durationS > 0 && durationS <= MAX_LEG_DURATION_S;
+  if (start.altM === null || end.altM === null || !isDurationUsable) return bands;
   const speedMs = getDistanceM(start, end) / durationS;
   const bearing = getBearingDeg(start, end) * RADIANS_PER_DEGREE;
   const leg = {
