@@ -3,6 +3,8 @@ import { buildTextMessageLink, SHARE_LIFETIME_MS } from '@downwind/core';
 import { createFeatures } from '../../src/features/createFeatures';
 import { getFixAgeMs, selectShare } from '../../src/features/receivedShares';
 import { API_URL, restartProcess, type FakeServices } from '../fakes/createFakeServices';
+import { flushPromises } from '../fakes/FakeClock';
+import { stallRequests } from '../sharing/simulatedFlight';
 import { createServicesWithShare, FIELD_IN_HESSE, SHARE_ID, SHARE_LINK } from './crewFixtures';
 
 const LANDING_FIELD = { lat: 49.85, lon: 8.82 };
@@ -131,6 +133,39 @@ describe('watching a share', () => {
     expect(getStoredText()).not.toContain('49.856');
   });
 
+  it('stores no fix from a response that the end of the share has overtaken', async () => {
+    const { services, fakeRelay, receivedShares, getStoredText } = await launchWatching();
+    const response = Response.json(fakeRelay.getSnapshot(SHARE_ID));
+    const releaseRequests = stallRequests(services, SHARE_ID);
+    const opening = receivedShares.openInput(SHARE_LINK);
+    await flushPromises();
+    fakeRelay.endShare(SHARE_ID);
+    releaseRequests(response);
+    await opening;
+    expect(getStoredText()).not.toContain('49.856');
+  });
+
+  it('keeps the fix erased when a poll fails after the link has reported the end', async () => {
+    const { clock, fakeRelay, receivedShares, getStoredText } = await launchWatching();
+    fakeRelay.shares.clear();
+    await receivedShares.openInput(SHARE_LINK);
+    fakeRelay.setOnline(false);
+    await clock.advanceBy(20_000);
+    expect(getStoredText()).not.toContain('49.856');
+  });
+
+  it('follows a share again that a clock set forward had ended', async () => {
+    const { clock, fakeRelay, receivedShares, getShare } = await launchWatching();
+    fakeRelay.setOnline(false);
+    fakeRelay.clockOffsetMs = -SHARE_LIFETIME_MS;
+    await clock.jumpBy(SHARE_LIFETIME_MS + 5_000);
+    fakeRelay.setOnline(true);
+    await receivedShares.openInput(SHARE_LINK);
+    receivedShares.watchShare(SHARE_ID);
+    fakeRelay.publishFix(SHARE_ID, LANDING_FIELD);
+    expect(getShare()?.lastFix).toMatchObject(LANDING_FIELD);
+  });
+
   it('erases the trail when the share ends', async () => {
     const { fakeRelay, receivedShares } = await launchWatching();
     fakeRelay.endShare(SHARE_ID);
@@ -193,6 +228,12 @@ describe('a position by text message', () => {
     await receivedShares.openInput(createTextMessage(clock.getTimeMs()));
     fakeRelay.endShare(SHARE_ID);
     expect(getShare()).toMatchObject({ isEnded: true, lastFix: LANDING_FIELD });
+  });
+
+  it('is ignored if its time is more than 4 hours ahead', async () => {
+    const { receivedShares, clock, getShare } = await launch();
+    await receivedShares.openInput(createTextMessage(clock.getTimeMs() + 5 * 3_600_000));
+    expect(getShare()).toMatchObject({ fixSource: 'live', lastFix: FIELD_IN_HESSE });
   });
 
   it('is erased 4 hours after its time', async () => {

@@ -1,7 +1,7 @@
 import type { LatLon } from '@downwind/routing/route';
 import { formatLatLonParameter } from '../format/coordinates';
 import type { PositionFix } from '../relay/types';
-import { getFixAgeMs, getFixTimeMs, SHARE_LIFETIME_MS } from '../share/fix';
+import { getFixTimeMs, SHARE_LIFETIME_MS } from '../share/fix';
 import { isShareId } from './shareId';
 
 export const APP_URL_SCHEME = 'downwind';
@@ -37,8 +37,9 @@ export function findShareLinks(text: string): ShareLink[] {
   );
 }
 
+/** Also true for a time 4 h or more ahead, which no live fix would replace. */
 export function isTextMessageFixExpired(fix: PositionFix, relayTimeMs: number): boolean {
-  return getFixAgeMs(fix, relayTimeMs) >= SHARE_LIFETIME_MS;
+  return Math.abs(relayTimeMs - getFixTimeMs(fix)) >= SHARE_LIFETIME_MS;
 }
 
 export function isInCoordinateRange({ lat, lon }: LatLon): boolean {

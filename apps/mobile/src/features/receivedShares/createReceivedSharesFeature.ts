@@ -100,7 +100,8 @@ export function createReceivedSharesFeature(dependencies: Dependencies): Receive
   function handleRelayState(shareId: string, state: ShareState): void {
     const watchedShare = { isConnected: state.connection !== 'offline', trail: state.trail };
     setShares(
-      mapShare(shareId, (share) => mergeRelayState(share, state)),
+      // The subscription can still hold the fix of a share whose link has reported the end.
+      mapShare(shareId, (share) => (share.isEnded ? share : mergeRelayState(share, state))),
       { ...store.getState().watched, [shareId]: watchedShare },
     );
   }
@@ -116,11 +117,22 @@ export function createReceivedSharesFeature(dependencies: Dependencies): Receive
     return { outcome: 'opened', shareId: share.shareId };
   }
 
+  /** An ended share can still have a position that came by text message. */
+  function openKnownShare(shareId: string): OpenResult | null {
+    const share = selectShare(store.getState(), shareId);
+    if (!share) return null;
+    return isShareUsable(share) ? addToRecentList(share) : { outcome: 'ended' };
+  }
+
   async function openFromRelay(shareId: string): Promise<OpenResult> {
+    const wasEnded = findOrCreateShare(shareId).isEnded;
     try {
       const { fix, expiresAt, serverTime } = await relay.getShare(shareId);
+      const share = findOrCreateShare(shareId);
+      // The socket's `ended` event can overtake the response.
+      if (share.isEnded && !wasEnded) return openKnownShare(shareId) ?? { outcome: 'ended' };
       return addToRecentList(
-        mergeRelayState(findOrCreateShare(shareId), {
+        mergeRelayState(share, {
           status: 'active',
           fix,
           expiresAtMs: Date.parse(expiresAt),
@@ -131,9 +143,7 @@ export function createReceivedSharesFeature(dependencies: Dependencies): Receive
       if (!(error instanceof RelayError)) throw error;
       const hasEnded = isRelayError(error, 'share_not_found');
       if (hasEnded) setShares(mapShare(shareId, endShare));
-      const knownShare = selectShare(store.getState(), shareId);
-      if (knownShare && isShareUsable(knownShare)) return addToRecentList(knownShare);
-      return { outcome: hasEnded || knownShare ? 'ended' : 'unreachable' };
+      return openKnownShare(shareId) ?? { outcome: hasEnded ? 'ended' : 'unreachable' };
     }
   }
 

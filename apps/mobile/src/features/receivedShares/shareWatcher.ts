@@ -51,6 +51,8 @@ export function createShareWatcher({
         subscription: subscribe(share),
         referenceCount: 0,
       };
+      // A device clock that is set forward ends a subscription although the relay has the share.
+      if (watch.subscription.getState().status === 'ended') watch.subscription = subscribe(share);
       watch.referenceCount += 1;
       watches.set(share.shareId, watch);
       return () => {
