@@ -3,9 +3,17 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { selectSessionFor } from '../features/guidance';
 import { getShareStatus, type ReceivedShare, type ShareStatus } from '../features/receivedShares';
-import { useFormatter, usePlaceTitle, useTimeSelector, useWatchedShare } from '../hooks';
+import {
+  useFeatures,
+  useFormatter,
+  usePlaceTitle,
+  useTimeSelector,
+  useWatchedShare,
+} from '../hooks';
 import { sizes, spacing, type Tone } from '../theme';
 import { Badge, Card, IconButton, Text, Touchable } from '../ui';
 import { BalloonIllustration } from './BalloonIllustration';
@@ -46,6 +54,11 @@ export function RecentShareRow({ share, onOpen, onRemove }: RecentShareRowProps)
     usePlaceTitle(share.lastFix) ?? t(share.isEnded ? 'core:share.ended' : 'core:share.waiting');
   const idPrefix =
     status === 'coordinates' ? '' : `${share.shareId.slice(0, ID_PREFIX_LENGTH)}… · `;
+  // Without its entry, guidance would no longer receive the balloon.
+  const isDestination = useStore(
+    useFeatures().guidance.store,
+    (state) => selectSessionFor(state, share.shareId) !== null,
+  );
   const badge = STATUS_BADGES[status];
 
   return (
@@ -64,12 +77,14 @@ export function RecentShareRow({ share, onOpen, onRemove }: RecentShareRowProps)
           </Text>
         </View>
       </Touchable>
-      <IconButton
-        variant="plain"
-        icon={X}
-        label={t('remove.label', { title })}
-        onPress={onRemove}
-      />
+      {!isDestination && (
+        <IconButton
+          variant="plain"
+          icon={X}
+          label={t('remove.label', { title })}
+          onPress={onRemove}
+        />
+      )}
     </Card>
   );
 }

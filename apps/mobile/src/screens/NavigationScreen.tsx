@@ -27,7 +27,7 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
     guidance.endNavigation();
   }
 
-  // The share ended between the tap on Go to balloon and the start.
+  // The share ended before the navigation could start, or 4 h ago.
   if (!session) return <ShareEndedPage title={t('open.endedTitle')} body={t('map.endedBody')} />;
   return (
     <NavigationView session={session} onEnd={endNavigation} onLeave={() => navigation.popToTop()} />

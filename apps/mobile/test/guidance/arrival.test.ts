@@ -50,6 +50,13 @@ describe('arrival', () => {
     expect(navigation.session.status).not.toBe('arrived');
   });
 
+  it('does not arrive when the balloon passes a position that the vehicle had 2 min ago', () => {
+    const navigation = startOnRoute();
+    navigation.tickFor(120);
+    navigation.sendBalloon(getPoint(20, 0));
+    expect(navigation.session.status).not.toBe('arrived');
+  });
+
   it.each([
     [59, false],
     [60, true],

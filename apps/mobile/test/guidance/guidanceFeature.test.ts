@@ -4,7 +4,7 @@ import { createFeatures } from '../../src/features/createFeatures';
 import { SHARE_ID, SHARE_LINK } from '../crew/crewFixtures';
 import { API_URL, restartProcess, type FakeServices } from '../fakes/createFakeServices';
 import { flushPromises } from '../fakes/FakeClock';
-import { getPoint, START } from './guidanceFixtures';
+import { createOffRouteFixes, getPoint, START } from './guidanceFixtures';
 import { BALLOON, createNavigationServices } from './navigationFixtures';
 
 async function launch(services: FakeServices) {
@@ -54,19 +54,23 @@ describe('background location', () => {
     expect(services.locationProvider.isBackgroundOn).toBe(false);
   });
 
-  it('stays on after End while the phone is also sharing', async () => {
-    const { services, features } = await startNavigation();
-    await features.sharing.startSharing();
-    features.guidance.endNavigation();
+  it('stays on while rerouting', async () => {
+    const { services, router, getSession } = await startNavigation();
+    router.stall();
+    for (const fix of createOffRouteFixes(3)) {
+      await services.clock.advanceBy(1000);
+      void services.locationProvider.emit(fix);
+    }
     await flushPromises();
+    expect(getSession()?.status).toBe('rerouting');
     expect(services.locationProvider.isBackgroundOn).toBe(true);
   });
 
-  it('stays on after Stop sharing while the phone is also navigating', async () => {
-    const { services, features } = await startNavigation();
-    await features.sharing.startSharing();
-    await features.sharing.stopSharing();
-    await flushPromises();
+  it('stays on while off the route', async () => {
+    const { services, router, getSession, sendFix } = await startNavigation();
+    router.failWith(new Error('down'));
+    for (const fix of createOffRouteFixes(3)) await sendFix(fix);
+    expect(getSession()?.status).toBe('offRoute');
     expect(services.locationProvider.isBackgroundOn).toBe(true);
   });
 });
@@ -91,6 +95,28 @@ describe('the runner', () => {
     }
     await services.clock.advanceBy(21_000);
     expect(router.requests.at(-1)?.to).toEqual(getPoint(1600, 1000));
+  });
+
+  it('starts no route at a cached position', async () => {
+    const { services, router } = createNavigationServices();
+    const { features } = await launch(services);
+    await features.receivedShares.openInput(SHARE_LINK);
+    features.guidance.startNavigation(SHARE_ID, 'all');
+    const timestampMs = services.clock.getTimeMs() - 3_600_000;
+    await services.locationProvider.emit({ ...getPoint(-9000, 0), timestampMs });
+    await services.locationProvider.emit(START);
+    expect(router.requests.map(({ from }) => from)).toEqual([START]);
+  });
+
+  it('keeps the blocked roads when another off-road level follows a failure', async () => {
+    const { router, features, getSession, sendFix } = await startNavigation();
+    features.guidance.reportRoadBlocked();
+    await flushPromises();
+    router.failWith(new Error('down'));
+    features.guidance.startNavigation(SHARE_ID, 'off');
+    await sendFix();
+    features.guidance.startNavigation(SHARE_ID, 'firm');
+    expect(getSession()?.blockedPoints).toHaveLength(1);
   });
 
   it('releases the share on End', async () => {
@@ -175,6 +201,19 @@ describe('when the share ends while the crew drives', () => {
     services.fakeRelay.endShare(SHARE_ID);
     await flushPromises();
     expect([...services.storage.items.values()].join()).not.toContain('"lat"');
+  });
+
+  it('keeps guiding for 4 h', async () => {
+    const { services, getSession } = await endShareWhileDriving();
+    await services.clock.jumpBy(SHARE_LIFETIME_MS - 1000);
+    expect(getSession()?.status).toBe('guiding');
+  });
+
+  it('ends a forgotten navigation after 4 h', async () => {
+    const { services, getSession } = await endShareWhileDriving();
+    await services.clock.jumpBy(SHARE_LIFETIME_MS);
+    expect(getSession()).toBeNull();
+    expect(services.locationProvider.isBackgroundOn).toBe(false);
   });
 
   it('does not resume after process death', async () => {

@@ -69,6 +69,12 @@ describe('when to re-target', () => {
     expect(navigation.requests).toHaveLength(1);
   });
 
+  it('follows a fix 3 km away with an accuracy of 150 m', () => {
+    const navigation = startOnRoute();
+    navigation.sendBalloon({ ...getPoint(4000, 1000), accuracyM: 150 });
+    expect(navigation.requests[1]?.to).toEqual(getPoint(4000, 1000));
+  });
+
   it('measures from the balloon, not from a route end 250 m short of it', () => {
     const balloon = getPoint(1250, 1000);
     const navigation = startOnRoute(buildRoute(START, RIGHT_TURN_LEGS, balloon));

@@ -1,3 +1,4 @@
+import { RelayError } from '@downwind/core';
 import { getDistanceM } from '@downwind/routing/geometry';
 import {
   RoutingError,
@@ -37,7 +38,7 @@ export function useRoutePreview(
   profile: Profile,
 ): RoutePreview | null {
   const { routing } = useFeatures();
-  const { clock } = useServices();
+  const { clock, logError } = useServices();
   const [result, setResult] = useState<PreviewResult | null>(null);
   const isActive = useIsVisible() && from !== null && to !== null;
 
@@ -53,6 +54,7 @@ export function useRoutePreview(
       const { route } = await routing.getRoute(request);
       return { request, preview: { status: 'ready', route } };
     } catch (error) {
+      if (!(error instanceof RoutingError || error instanceof RelayError)) logError(error);
       const cause = error instanceof RoutingError ? error.code : 'unavailable';
       return { request, preview: { status: 'failed', cause } };
     }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isBalloonLive, isFlying, type NavSession } from '../../features/guidance';
+import { isBalloonLive, isFlying, isShareEnded, type NavSession } from '../../features/guidance';
 import { useFormatter, useTimeSelector } from '../../hooks';
 import { spacing } from '../../theme';
 import { Badge, Text } from '../../ui';
@@ -11,13 +11,13 @@ import { Badge, Text } from '../../ui';
 function FreshnessBadge({ session }: { session: NavSession }): ReactElement | null {
   const { t } = useTranslation('core');
   const { formatAge } = useFormatter();
-  const { balloon, isShareEnded } = session;
+  const { balloon } = session;
   const staleAge = useTimeSelector((timeMs) =>
     balloon.recordedAtMs === null || isBalloonLive(balloon, timeMs)
       ? null
       : formatAge(timeMs - balloon.recordedAtMs),
   );
-  if (isShareEnded) return <Badge tone="neutral" label={t('share.ended')} />;
+  if (isShareEnded(session)) return <Badge tone="neutral" label={t('share.ended')} />;
   if (staleAge !== null) return <Badge tone="warning" label={t('age.ago', { age: staleAge })} />;
   return balloon.recordedAtMs === null ? null : <Badge tone="success" label={t('share.live')} />;
 }

@@ -170,7 +170,9 @@ export function ManeuverBanner({ session }: { session: NavSession }): ReactEleme
   if (session.status === 'arrived') return <ArrivalBanner session={session} />;
   if (!isGuided(session))
     return (
-      <BusyBanner title={t(session.vehicle ? 'banner.routing' : 'banner.waitingForPosition')} />
+      <BusyBanner
+        title={t(session.pendingRequest ? 'banner.routing' : 'banner.waitingForPosition')}
+      />
     );
   if (session.status !== 'rerouting') return <PhaseBanner session={session} />;
   const reason = session.pendingRequest?.reason;

@@ -15,6 +15,7 @@ import {
   isBalloonLive,
   isCurrent,
   isOnRestrictedWay,
+  isShareEnded,
   type NavSession,
 } from '../../features/guidance';
 import { useFormatter, useTimeSelector } from '../../hooks';
@@ -62,7 +63,7 @@ function ConditionNotice({ session }: { session: NavSession }): ReactElement | n
   }
   if (isOnRestrictedWay(session))
     return <Notice isFloating tone="warning" icon={Ban} title={t('notice.restricted')} />;
-  if (session.isShareEnded) {
+  if (isShareEnded(session)) {
     return (
       <Notice
         isFloating

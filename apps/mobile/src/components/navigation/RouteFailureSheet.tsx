@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { FailureCause, NavSession } from '../../features/guidance';
-import { useFeatures } from '../../hooks';
+import { isShareEnded, type FailureCause, type NavSession } from '../../features/guidance';
+import { useFeatures, useWatchedShare } from '../../hooks';
 import { spacing } from '../../theme';
 import { Button, IconDisc, Text } from '../../ui';
 import { OffRoadSelector } from '../OffRoadSelector';
@@ -25,6 +25,8 @@ export function RouteFailureSheet({
 }: RouteFailureSheetProps): ReactElement {
   const { t } = useTranslation(['guidance', 'common', 'crew']);
   const { guidance } = useFeatures();
+  // Guidance has released the share, and the hand-off needs its newest position.
+  useWatchedShare(session.shareId);
   const isUnavailable = cause === 'server_unavailable';
   return (
     <>
@@ -37,7 +39,7 @@ export function RouteFailureSheet({
           <Text color="textSecondary">{t(`failure.${cause}.body`)}</Text>
         </View>
       </View>
-      {cause === 'no_route' && !session.isShareEnded ? (
+      {cause === 'no_route' && !isShareEnded(session) ? (
         <OffRoadSelector
           profile={session.profile}
           onChange={(profile) => guidance.startNavigation(session.shareId, profile)}

@@ -16,7 +16,6 @@ import {
   type NavSessionOptions,
 } from './session/navSession';
 import { reduceNavSession } from './session/reduceNavSession';
-import { isCurrent } from './session/vehicle';
 import { createStoredNavigation, toStoredNavigation } from './storedNavigation';
 
 const TICK_INTERVAL_MS = 1_000;
@@ -45,6 +44,11 @@ interface Dependencies extends EffectDependencies, Pick<Services, 'clock' | 'sto
 
 export function selectIsNavigating({ session }: GuidanceState): boolean {
   return session !== null && isActive(session);
+}
+
+/** The session that is still to reach the balloon of `shareId`: running, or failed. */
+export function selectSessionFor({ session }: GuidanceState, shareId: string): NavSession | null {
+  return session?.shareId === shareId && session.status !== 'arrived' ? session : null;
 }
 
 function getBalloon(share: ReceivedShare | undefined): Balloon | null {
@@ -84,7 +88,7 @@ export function createGuidanceFeature(dependencies: Dependencies): GuidanceFeatu
       ...input,
       timeMs: clock.getTimeMs(),
     });
-    if (session !== previousSession) setSession(session);
+    if (session !== previousSession) setSession(session.status === 'ended' ? null : session);
     const sessionNumber = sessionCount;
     for (const effect of effects) {
       effectRunner.runEffect(effect, (response) => {
@@ -109,21 +113,13 @@ export function createGuidanceFeature(dependencies: Dependencies): GuidanceFeatu
     }
     scheduleTick();
     const releaseShare = receivedShares.watchShare(shareId);
-    const unsubscribe = receivedShares.store.subscribe((state, previousState) => {
-      const share = selectShare(state, shareId);
-      if (share !== selectShare(previousState, shareId)) dispatchShare(share);
-    });
     stopInputs = () => {
       cancelTick();
-      unsubscribe();
       releaseShare();
     };
 
-    dispatchShare(selectShare(receivedShares.store.getState(), shareId));
     const { latestSample } = location.store.getState();
-    if (latestSample && isCurrent(latestSample, clock.getTimeMs())) {
-      dispatch({ type: 'locationsReceived', samples: [latestSample] });
-    }
+    dispatch({ type: 'locationsReceived', samples: latestSample ? [latestSample] : [] });
   }
 
   /** False if the share has no position. */
@@ -136,6 +132,13 @@ export function createGuidanceFeature(dependencies: Dependencies): GuidanceFeatu
     startInputs(options.shareId);
     return true;
   }
+
+  receivedShares.store.subscribe((state, previousState) => {
+    const shareId = store.getState().session?.shareId;
+    if (shareId === undefined) return;
+    const share = selectShare(state, shareId);
+    if (share !== selectShare(previousState, shareId)) dispatchShare(share);
+  });
 
   // With the screen locked, Android runs timers and requests only while this callback is awaited.
   location.addListener(async (samples) => {
@@ -157,18 +160,13 @@ export function createGuidanceFeature(dependencies: Dependencies): GuidanceFeatu
     },
 
     startNavigation(shareId, profile) {
-      const { session } = store.getState();
-      const isSameNavigation = session !== null && isActive(session) && session.shareId === shareId;
-      if (isSameNavigation && session.profile === profile) return;
-      const blockedPoints = isSameNavigation ? session.blockedPoints : [];
+      const session = selectSessionFor(store.getState(), shareId);
+      if (session && isActive(session) && session.profile === profile) return;
+      const blockedPoints = session?.blockedPoints ?? [];
       startSession({ shareId, profile, startedAtMs: clock.getTimeMs(), blockedPoints });
     },
 
-    endNavigation() {
-      dispatch({ type: 'endRequested' });
-      setSession(null);
-    },
-
+    endNavigation: () => dispatch({ type: 'endRequested' }),
     retryRoute() {
       const { session } = store.getState();
       if (session?.status !== 'failed') return;

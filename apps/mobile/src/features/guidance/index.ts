@@ -5,6 +5,7 @@ export {
   isActive,
   isDetour,
   isGuided,
+  isShareEnded,
   type FailureCause,
   type GuidedSession,
   type NavSession,

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { createStoredValue, type StoredValue } from '../storedValue';
-import { isActive, type NavSession } from './session/navSession';
+import { isActive, isShareEnded, type NavSession } from './session/navSession';
 
 const storedNavigationSchema = v.object({
   formatVersion: v.literal(1),
@@ -22,7 +22,7 @@ export function createStoredNavigation(storage: KeyValueStorage): StoredValue<St
 
 /** Null once the share has ended: blocked points would reveal where its balloon was. */
 export function toStoredNavigation(session: NavSession | null): StoredNavigation | null {
-  if (!session || !isActive(session) || session.isShareEnded) return null;
+  if (!session || !isActive(session) || isShareEnded(session)) return null;
   const { shareId, profile, startedAtMs, blockedPoints } = session;
   return { formatVersion: 1, shareId, profile, startedAtMs, blockedPoints };
 }

@@ -7,6 +7,7 @@ import type { Step } from './steps';
 export type StatusMessage =
   | 'rerouting'
   | 'arrived'
+  | 'failed'
   | 'landed'
   | 'shareEnded'
   | 'routeChanged'

@@ -2,7 +2,7 @@ import { getFreshness, isAccurateFix, MIN_MOVING_SPEED_MS } from '@downwind/core
 import { getDistanceM } from '@downwind/routing/geometry';
 import type { LatLon } from '@downwind/routing/route';
 
-import type { NavSession } from './navSession';
+import { isShareEnded, type NavSession } from './navSession';
 import type { Vehicle } from './vehicle';
 
 /** The navigation's destination. It lives in memory only, so it can outlast its share. */
@@ -31,10 +31,18 @@ function isMoving({ speedMs }: Balloon): boolean {
   return (speedMs ?? 0) >= MIN_MOVING_SPEED_MS;
 }
 
-/** An inaccurate fix does not move the destination, but its landed flag counts. */
+/** Whether `received` is inaccurate, and `held` is a better position within its radius of error. */
+function isWithinError(held: Balloon, received: Balloon): boolean {
+  return (
+    !isAccurateFix(received) &&
+    held.accuracyM < received.accuracyM &&
+    getDistanceM(held, received) <= received.accuracyM
+  );
+}
+
+/** An inaccurate fix moves the destination only if it rules that out. Its landed flag counts. */
 export function mergeBalloon(held: Balloon, received: Balloon): Balloon {
-  if (isAccurateFix(held) && !isAccurateFix(received))
-    return { ...held, isLanded: received.isLanded };
+  if (isWithinError(held, received)) return { ...held, isLanded: received.isLanded };
   return {
     ...received,
     movedAtMs: isMoving(held) ? (held.recordedAtMs ?? undefined) : held.movedAtMs,
@@ -68,9 +76,11 @@ export function isOverhead(balloon: Balloon, vehicle: Vehicle): boolean {
 }
 
 /** False when in doubt: the crew then goes to the last known position. */
-export function isFlying({ balloon, vehicle, isShareEnded }: NavSession, timeMs: number): boolean {
+export function isFlying(session: NavSession, timeMs: number): boolean {
+  const { balloon, vehicle } = session;
   const ageMs = timeMs - (balloon.recordedAtMs ?? timeMs);
-  if (!vehicle || isShareEnded || balloon.isLanded || ageMs > MAX_FLYING_FIX_AGE_MS) return false;
+  if (!vehicle || isShareEnded(session) || balloon.isLanded || ageMs > MAX_FLYING_FIX_AGE_MS)
+    return false;
   const hasJustStopped = timeMs - (balloon.movedAtMs ?? -Infinity) <= MAX_HOVER_DURATION_MS;
   const maxGroundHeightM = Math.max(
     MAX_ARRIVAL_HEIGHT_M,

@@ -54,7 +54,8 @@ export interface NavSession {
   balloon: Balloon;
   /** Known only if the balloon landed during this navigation. */
   landedAtMs: number | null;
-  isShareEnded: boolean;
+  /** Null while the share, or a text message, provides the destination. */
+  shareEndedAtMs: number | null;
   /** The crew arrived at a position that the balloon may have left. */
   isArrivalStale: boolean;
   /** Null until the first own fix. */
@@ -109,7 +110,7 @@ export function createNavSession(options: NavSessionOptions): NavSession {
     ...options,
     status: 'routing',
     landedAtMs: null,
-    isShareEnded: false,
+    shareEndedAtMs: null,
     isArrivalStale: false,
     vehicle: null,
     guidance: null,
@@ -125,6 +126,10 @@ export function createNavSession(options: NavSessionOptions): NavSession {
 
 export function isActive(session: NavSession): boolean {
   return ACTIVE_STATUSES.includes(session.status);
+}
+
+export function isShareEnded(session: NavSession): boolean {
+  return session.shareEndedAtMs !== null;
 }
 
 export function isGuided(session: NavSession): session is GuidedSession {

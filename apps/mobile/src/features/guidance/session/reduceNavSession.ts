@@ -1,7 +1,10 @@
+import { SHARE_LIFETIME_MS } from '@downwind/core';
+
 import { queueMessage, updateVoice } from './announcements';
 import { hasArrived, isBalloonLive, mergeBalloon, type Balloon } from './balloon';
 import {
   isActive,
+  isShareEnded,
   showNotice,
   type NavEffect,
   type NavEvent,
@@ -12,6 +15,7 @@ import { requestDetour, requestRouteIfDue } from './routeRequests';
 import { applyRoute, applyRouteFailure } from './routeResponses';
 import { takeSpeech } from './speech';
 import { applySample } from './tracking';
+import { isCurrent } from './vehicle';
 
 export interface NavTransition {
   session: NavSession;
@@ -34,11 +38,11 @@ function applyEvent(session: NavSession, event: NavEvent): NavSession {
     case 'locationsReceived':
       return event.samples.reduce(applySample, session);
     case 'balloonUpdated':
-      return applyBalloon(session, event.balloon, event.timeMs);
+      // A text message can bring a position after the share has ended.
+      return applyBalloon({ ...session, shareEndedAtMs: null }, event.balloon, event.timeMs);
     case 'shareEnded':
-      return session.isShareEnded
-        ? session
-        : queueMessage({ ...session, isShareEnded: true }, 'shareEnded');
+      if (isShareEnded(session)) return session;
+      return queueMessage({ ...session, shareEndedAtMs: event.timeMs }, 'shareEnded');
     case 'routeReceived':
       if (pendingRequest?.id !== event.requestId) return session;
       return applyRoute(session, pendingRequest, event.route, event.source, event.timeMs);
@@ -85,8 +89,13 @@ function getActiveStatus({ guidance, pendingRequest }: NavSession): NavStatus {
 /** Applies the rules that follow from the session's state, whichever event changed it. */
 function applyRules(session: NavSession, timeMs: number): NavSession {
   if (!isActive(session)) return session;
-  if (session.vehicle && hasArrived(session.balloon, session.vehicle))
+  const { balloon, vehicle, shareEndedAtMs } = session;
+  // A forgotten navigation must not keep background location on, nor the position in memory.
+  if (shareEndedAtMs !== null && timeMs - shareEndedAtMs >= SHARE_LIFETIME_MS)
+    return { ...session, status: 'ended', pendingRequest: null };
+  if (vehicle && isCurrent(vehicle, timeMs) && hasArrived(balloon, vehicle))
     return applyArrival(session, timeMs);
+
   let next = requestRouteIfDue(announceLanding(session, timeMs), timeMs);
   if (next.voice.hasAnnouncedRerouting && next.guidance?.deviation.state === 'onRoute') {
     next = updateVoice(next, { hasAnnouncedRerouting: false });
@@ -110,6 +119,8 @@ export function reduceNavSession(session: NavSession, event: NavEvent): NavTrans
       effects: [],
     };
   }
+  // A failed session keeps its destination up to date, for Retry and the hand-off.
+  if (session.status === 'failed') return { session: applyEvent(session, event), effects: [] };
   if (!isActive(session)) return { session, effects: [] };
 
   const speech = takeSpeech(applyRules(applyEvent(session, event), event.timeMs), event.timeMs);

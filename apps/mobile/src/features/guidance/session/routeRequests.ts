@@ -134,8 +134,10 @@ function requestUpdateIfDue(session: GuidedSession, timeMs: number): NavSession 
 /** Starts the first request, a rerouting or a re-targeting. Runs after every event. */
 export function requestRouteIfDue(session: NavSession, timeMs: number): NavSession {
   if (isGuided(session)) return requestUpdateIfDue(session, timeMs);
-  if (!session.vehicle || session.pendingRequest) return session;
-  return startRequest(session, 'start', { from: getVehicleOrigin(session.vehicle) });
+  const { vehicle, pendingRequest } = session;
+  // The location service can start with a cached position from another place.
+  if (!vehicle || !isCurrent(vehicle, timeMs) || pendingRequest) return session;
+  return startRequest(session, 'start', { from: getVehicleOrigin(vehicle) });
 }
 
 /** The avoided point joins the session only with a route that avoids it. */

@@ -88,7 +88,8 @@ export function applyRouteFailure(
   const attemptCount = (session.failure?.attemptCount ?? 0) + 1;
   const retryDelayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1));
   const failed = { ...settled, failure: { cause, attemptCount, retryAtMs: timeMs + retryDelayMs } };
-  if (reason === 'start') return { ...failed, status: 'failed' };
+  if (reason === 'start')
+    return updateVoice({ ...failed, status: 'failed' }, { queue: ['failed'] });
   return reason === 'offRoute' && attemptCount === 1
     ? queueMessage(failed, 'routeUnavailable')
     : failed;

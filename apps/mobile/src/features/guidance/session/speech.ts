@@ -1,4 +1,4 @@
-import { updateVoice, type Announcement } from './announcements';
+import { updateVoice, type Announcement, type StatusMessage } from './announcements';
 import { isGuided, type GuidedSession, type NavSession } from './navSession';
 import { getPhase } from './phase';
 import { getPhasePrompt } from './phasePrompts';
@@ -21,6 +21,8 @@ const DURATION_MS: Record<Announcement['kind'], number> = {
   approach: 4_000,
   onFoot: 5_000,
 };
+/** These make the utterance that is being spoken obsolete. */
+const INTERRUPTING_MESSAGES: readonly StatusMessage[] = ['rerouting', 'arrived', 'failed'];
 /** An instruction to act now interrupts an utterance that has run for this long. */
 const MIN_UNINTERRUPTED_MS = 2_000;
 
@@ -59,8 +61,7 @@ function getPrompt(session: NavSession, timeMs: number): Prompt | null {
 export function takeSpeech(session: NavSession, timeMs: number): Speech {
   const { queue, silentAtMs } = session.voice;
   const prompt = getPrompt(session, timeMs);
-  // Both make the instruction that is being spoken obsolete.
-  const isInterrupting = queue.includes('rerouting') || queue.includes('arrived');
+  const isInterrupting = queue.some((message) => INTERRUPTING_MESSAGES.includes(message));
   const isQueueDue = isInterrupting || timeMs >= silentAtMs;
   const messages = isQueueDue
     ? queue.map((message): Announcement => ({ kind: 'status', message }))

@@ -17,6 +17,8 @@ const MAX_UNRELIABLE_RUN_MS = 60_000;
 const MAX_FIX_NOISE_M = 25;
 const MIN_COURSE_SPEED_MS = 0.8;
 const MIN_BEARING_DISTANCE_M = 10;
+/** Over a longer time, a straight line says nothing about the direction of travel. */
+const MAX_BEARING_INTERVAL_S = 60;
 const MIN_DRIVING_SPEED_MS = 2;
 
 /** Only a reliable fix advances the progress or counts toward off-route. */
@@ -82,6 +84,7 @@ function getDisplacement(
 ): { speedMs: number; courseDeg: number } | null {
   const distanceM = getDistanceM(from, to);
   const elapsedS = (to.timestampMs - from.timestampMs) / 1000;
-  if (elapsedS <= 0 || distanceM < Math.max(MIN_BEARING_DISTANCE_M, to.accuracyM)) return null;
+  if (elapsedS <= 0 || elapsedS > MAX_BEARING_INTERVAL_S) return null;
+  if (distanceM < Math.max(MIN_BEARING_DISTANCE_M, to.accuracyM)) return null;
   return { speedMs: distanceM / elapsedS, courseDeg: getBearingDeg(from, to) };
 }
