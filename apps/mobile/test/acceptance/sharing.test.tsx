@@ -1,4 +1,3 @@
-import { SHARE_LIFETIME_MS } from '@downwind/core';
 import { screen } from '@testing-library/react-native';
 
 import { API_URL } from '../fakes/createFakeServices';
@@ -37,7 +36,7 @@ it('3. Four-hour expiry', async () => {
   await flyFor(5);
   expect(services.locationProvider.isBackgroundOn).toBe(true);
 
-  await jumpBy(SHARE_LIFETIME_MS);
+  await jumpBy(4 * 3_600_000);
 
   expect(screen.getByText('Share expired – start a new one')).toBeVisible();
   expect(services.locationProvider.isBackgroundOn).toBe(false);

@@ -80,6 +80,32 @@ it.each([
   expect(services.mapRenderer.getMarker('balloon')?.imageId).toBe(expectedImageId);
 });
 
+it.each([
+  [60, 'balloon-live'],
+  [61, 'balloon-stale'],
+])('draws a fix that is %d s old as %s', async (ageS, imageId) => {
+  const { services, jumpBy } = await launchWithLink();
+  await jumpBy(ageS * 1000);
+  expect(services.mapRenderer.getMarker('balloon')?.imageId).toBe(imageId);
+});
+
+it.each([
+  [60, true],
+  [61, false],
+])('for a fix that is %d s old, draws the drift line: %s', async (ageS, isDrawn) => {
+  const { services, jumpBy } = await launchWithLink(createServicesWithShare(FLYING_FIX));
+  await jumpBy(ageS * 1000);
+  expect(services.mapRenderer.getLine('drift').length > 0).toBe(isDrawn);
+});
+
+it('starts on the default off-road level', async () => {
+  const { features } = await launchWithLink();
+  await pressButton('Back');
+  await perform(() => features.settings.updateSettings({ defaultProfile: 'all' }));
+  await pressButton('Go to balloon');
+  expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+});
+
 it('says that a stale balloon was moving', async () => {
   const { jumpBy } = await launchWithLink(createServicesWithShare(FLYING_FIX));
   await jumpBy(120_000);

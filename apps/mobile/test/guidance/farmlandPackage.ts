@@ -1,11 +1,8 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
-import { buildRegion, encodeOsmPbf, type OsmData } from '@downwind/region-builder';
+import type { OsmData } from '@downwind/region-builder';
 import { getDestination } from '@downwind/routing/geometry';
 
 import { createServicesWithShare } from '../crew/crewFixtures';
+import { buildTestPackage } from '../fakes/buildTestPackage';
 import { FakeRouter } from '../fakes/FakeRouter';
 
 /** Meters from a junction in Hesse. */
@@ -40,23 +37,11 @@ const FARMLAND: OsmData = {
   relations: [],
 };
 
-function buildFarmlandPackage() {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'downwind-farmland-'));
-  try {
-    const inputPath = path.join(outputDirectory, 'farmland.osm.pbf');
-    writeFileSync(inputPath, encodeOsmPbf(FARMLAND));
-    const { outputPath, info } = buildRegion({ inputPath, region: 'hesse', outputDirectory });
-    return { bytes: new Uint8Array(readFileSync(outputPath)), dataVersion: info.dataVersion };
-  } finally {
-    rmSync(outputDirectory, { recursive: true });
-  }
-}
-
 /** A phone with the farmland as its Hesse package, and a server router that nothing should ask. */
 export function createFarmlandServices() {
   const services = createServicesWithShare(FARMLAND_BALLOON);
-  const { bytes, dataVersion } = buildFarmlandPackage();
-  services.regionStorage.setBundledPackage(bytes, 'hesse', dataVersion);
+  const bytes = buildTestPackage('hesse', FARMLAND);
+  services.regionStorage.setBundledPackage(bytes, 'hesse', '2027-01-01-5ac1e2f0');
   const router = new FakeRouter();
   services.fakeRelay.router = router;
   return { services, router };

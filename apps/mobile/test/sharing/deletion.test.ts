@@ -13,10 +13,15 @@ async function stopWhileOffline() {
 }
 
 describe('stopping', () => {
-  it('deletes the share and its token', async () => {
+  it('deletes the share', async () => {
     const pilot = await createSharingPilot();
     await pilot.stopSharing();
     expect(pilot.fakeRelay.shares.size).toBe(0);
+  });
+
+  it('removes the write token', async () => {
+    const pilot = await createSharingPilot();
+    await pilot.stopSharing();
     expect(pilot.secureStorage.items.size).toBe(0);
   });
 

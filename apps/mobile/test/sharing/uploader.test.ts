@@ -50,27 +50,49 @@ describe('cadence', () => {
 });
 
 describe('backlogs', () => {
-  it('uploads only the newest fix after 10 min offline', async () => {
-    const pilot = await createSharingPilot();
-    pilot.fakeRelay.setOnline(false);
-    await pilot.flight.flyFor(600);
-    const newestFixTimeMs = pilot.clock.getTimeMs();
-    pilot.fakeRelay.setOnline(true);
-    await pilot.clock.advanceBy(6000);
-    expect(pilot.getUploads().map(getFixTimeMs)).toEqual([newestFixTimeMs]);
-    expect(pilot.getState().flight.pointCount).toBe(120);
+  describe('after 10 min offline', () => {
+    async function regainSignal() {
+      const pilot = await createSharingPilot();
+      pilot.fakeRelay.setOnline(false);
+      await pilot.flight.flyFor(600);
+      const newestFixTimeMs = pilot.clock.getTimeMs();
+      pilot.fakeRelay.setOnline(true);
+      await pilot.clock.advanceBy(6000);
+      return { pilot, newestFixTimeMs };
+    }
+
+    it('uploads only the newest fix', async () => {
+      const { pilot, newestFixTimeMs } = await regainSignal();
+      expect(pilot.getUploads().map(getFixTimeMs)).toEqual([newestFixTimeMs]);
+    });
+
+    it('has all 120 points in the flight path', async () => {
+      const { pilot } = await regainSignal();
+      expect(pilot.getState().flight.pointCount).toBe(120);
+    });
   });
 
-  it('handles 60 fixes in one callback with one upload', async () => {
-    const pilot = await createSharingPilot();
-    const samples = [];
-    while (samples.length < 60)
-      samples.push(await pilot.flight.createNextSample({ intervalS: 1, climbRateMs: 2 }));
-    await pilot.locationProvider.emit(...samples);
-    expect(pilot.getUploads().map(getFixTimeMs)).toEqual([samples[59].timestampMs]);
-    expect(pilot.getState()).toMatchObject({
-      flight: { pointCount: 60 },
-      instruments: { verticalSpeedMs: 2 },
+  describe('with 60 fixes in one callback', () => {
+    async function emitBacklog() {
+      const pilot = await createSharingPilot();
+      const samples = [];
+      while (samples.length < 60)
+        samples.push(await pilot.flight.createNextSample({ intervalS: 1, climbRateMs: 2 }));
+      await pilot.locationProvider.emit(...samples);
+      return pilot;
+    }
+
+    it('uploads only the newest', async () => {
+      const pilot = await emitBacklog();
+      expect(pilot.getUploads().map(getFixTimeMs)).toEqual([pilot.clock.getTimeMs()]);
+    });
+
+    it('adds all to the flight path', async () => {
+      expect((await emitBacklog()).getState().flight.pointCount).toBe(60);
+    });
+
+    it('takes the vertical speed from their timestamps', async () => {
+      expect((await emitBacklog()).getState().instruments.verticalSpeedMs).toBe(2);
     });
   });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { LocationPermission } from '../../src/services/LocationProvider';
+import { createServicesWithShare, launchWithLink } from '../crew/crewFixtures';
 import { createTestServices, perform, pressButton, renderApp } from '../renderApp';
 
 async function tapShareWith(permission: Partial<LocationPermission>) {
@@ -57,6 +58,41 @@ it('continues when the user returns with the permission granted', async () => {
   locationProvider.permission.foreground = 'granted';
   await perform(() => device.setInForeground(true));
   expect(screen.getByRole('button', { name: 'Send link' })).toBeVisible();
+});
+
+it('starts nothing for a permission that is granted after the user went back', async () => {
+  const { locationProvider, device } = await tapShareWith({ foreground: 'denied' });
+  await pressButton('Back');
+  locationProvider.permission.foreground = 'granted';
+  await perform(() => device.setInForeground(true));
+  expect(locationProvider.isBackgroundOn).toBe(false);
+});
+
+describe('for the crew', () => {
+  function openLinkOnFreshInstall() {
+    const services = createServicesWithShare();
+    Object.assign(services.locationProvider.permission, FRESH_INSTALL);
+    return launchWithLink(services);
+  }
+
+  it('continues to the navigation', async () => {
+    await openLinkOnFreshInstall();
+    await pressButton('Go to balloon');
+    await pressButton('Continue');
+    await pressButton('Not now');
+    expect(screen.getByText('Waiting for your position')).toBeVisible();
+  });
+
+  it('uses no background location to show the own position', async () => {
+    const { services } = await openLinkOnFreshInstall();
+    await pressButton('Show my position');
+    await pressButton('Continue');
+    expect(services.locationProvider).toMatchObject({
+      permission: { background: 'undetermined' },
+      isWatching: true,
+      isBackgroundOn: false,
+    });
+  });
 });
 
 it('explains an approximate location', async () => {
