@@ -12,7 +12,7 @@ export function createTestServices() {
 }
 
 /** Runs `action` and everything that follows from it without a timer. */
-export async function perform(action: () => unknown = () => undefined) {
+export async function performAction(action: () => unknown = () => undefined) {
   await act(async () => {
     await action();
     await flushPromises();
@@ -24,17 +24,17 @@ export async function perform(action: () => unknown = () => undefined) {
 /** Presses the last button of that name, which is the one in an open sheet. */
 export async function pressButton(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', { name });
-  await perform(() => fireEvent.press(buttons[buttons.length - 1]));
+  await performAction(() => fireEvent.press(buttons[buttons.length - 1]));
 }
 
 export async function renderApp(services: FakeServices = createTestServices()) {
   const features = createFeatures(services);
   render(<App services={services} features={features} />);
-  await perform(() => features.restoration);
+  await performAction(() => features.restoration);
   return {
     services,
     features,
-    advanceBy: (durationMs: number) => perform(() => services.clock.advanceBy(durationMs)),
-    jumpBy: (durationMs: number) => perform(() => services.clock.jumpBy(durationMs)),
+    advanceBy: (durationMs: number) => performAction(() => services.clock.advanceBy(durationMs)),
+    jumpBy: (durationMs: number) => performAction(() => services.clock.jumpBy(durationMs)),
   };
 }

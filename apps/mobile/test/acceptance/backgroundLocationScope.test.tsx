@@ -1,10 +1,10 @@
 import { launchWithLink, SHARE_ID } from '../crew/crewFixtures';
-import { createTestServices, perform, pressButton, renderApp } from '../renderApp';
+import { createTestServices, performAction, pressButton, renderApp } from '../renderApp';
 
 async function startSharingAndNavigating() {
   const { services, features } = await launchWithLink();
-  await perform(() => features.sharing.startSharing());
-  await perform(() => features.guidance.startNavigation(SHARE_ID, 'firm'));
+  await performAction(() => features.sharing.startSharing());
+  await performAction(() => features.guidance.startNavigation(SHARE_ID, 'firm'));
   return { ...services, ...features };
 }
 
@@ -27,20 +27,20 @@ describe('11. Background location scope', () => {
 
   it('stays on for the navigation when the share ends', async () => {
     const { locationProvider, sharing } = await startSharingAndNavigating();
-    await perform(() => sharing.stopSharing());
+    await performAction(() => sharing.stopSharing());
     expect(locationProvider.isBackgroundOn).toBe(true);
   });
 
   it('stays on for the share when the navigation ends', async () => {
     const { locationProvider, guidance } = await startSharingAndNavigating();
-    await perform(() => guidance.endNavigation());
+    await performAction(() => guidance.endNavigation());
     expect(locationProvider.isBackgroundOn).toBe(true);
   });
 
   it('is off once both have ended', async () => {
     const { locationProvider, sharing, guidance } = await startSharingAndNavigating();
-    await perform(() => guidance.endNavigation());
-    await perform(() => sharing.stopSharing());
+    await performAction(() => guidance.endNavigation());
+    await performAction(() => sharing.stopSharing());
     expect(locationProvider.isBackgroundOn).toBe(false);
   });
 

@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFarmlandServices, FARMLAND_START } from '../guidance/farmlandPackage';
 import { openBalloonMap } from '../guidance/navigationFixtures';
-import { perform, pressButton } from '../renderApp';
+import { performAction, pressButton } from '../renderApp';
 
 describe('9. Off-road levels', () => {
   async function goToBalloonOn(level: 'Off' | 'All') {
     const { features, sendFixes } = await openBalloonMap(createFarmlandServices());
     await sendFixes(FARMLAND_START);
-    await perform(() => fireEvent.press(screen.getByRole('radio', { name: level })));
+    await performAction(() => fireEvent.press(screen.getByRole('radio', { name: level })));
     await pressButton('Go to balloon');
     return features.guidance.store.getState().session?.guidance?.guidedRoute.route;
   }

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createFarmlandServices, FARMLAND_START } from '../guidance/farmlandPackage';
 import { openBalloonMap } from '../guidance/navigationFixtures';
-import { perform, pressButton } from '../renderApp';
+import { performAction, pressButton } from '../renderApp';
 
 describe('5. On-device routing offline', () => {
   async function goToBalloonInAirplaneMode() {
     const app = await openBalloonMap(createFarmlandServices());
-    await perform(() => app.services.fakeRelay.setOnline(false));
+    await performAction(() => app.services.fakeRelay.setOnline(false));
     await app.sendFixes(FARMLAND_START);
     await pressButton('Go to balloon');
     return app;

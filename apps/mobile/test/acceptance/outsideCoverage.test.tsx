@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createServicesWithShare, FIELD_IN_CANADA, launchWithLink } from '../crew/crewFixtures';
-import { perform, pressButton } from '../renderApp';
+import { performAction, pressButton } from '../renderApp';
 
 describe('7. Outside coverage', () => {
   it('opens the system map app with the coordinates of a balloon in Canada', async () => {
@@ -17,7 +17,7 @@ describe('7. Outside coverage', () => {
 
   it('opens Google Maps when that is the preferred app', async () => {
     const { services, features } = await launchWithLink(createServicesWithShare(FIELD_IN_CANADA));
-    await perform(() => features.settings.updateSettings({ externalApp: 'google' }));
+    await performAction(() => features.settings.updateSettings({ externalApp: 'google' }));
     await pressButton('Go to balloon');
     expect(services.linkHandler.openedUrls).toEqual([
       'https://www.google.com/maps/dir/?api=1&destination=45.30720,-73.26250&travelmode=driving',

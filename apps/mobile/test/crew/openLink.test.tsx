@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { perform, pressButton, renderApp } from '../renderApp';
+import { performAction, pressButton, renderApp } from '../renderApp';
 import { createServicesWithShare, launchWithLink, SHARE_LINK } from './crewFixtures';
 
 async function submitText(text: string) {
@@ -16,7 +16,7 @@ it('opens the link that launched the app', async () => {
 
 it('opens a link that arrives while the app runs', async () => {
   const { services } = await renderApp(createServicesWithShare());
-  await perform(() => services.linkHandler.receiveUrl(SHARE_LINK));
+  await performAction(() => services.linkHandler.receiveUrl(SHARE_LINK));
   expect(screen.getByText('Updated 0 s ago')).toBeVisible();
 });
 

@@ -9,7 +9,7 @@ import { createServicesWithShare, FIELD_IN_HESSE, SHARE_ID, SHARE_LINK } from '.
 
 const LANDING_FIELD = { lat: 49.85, lon: 8.82 };
 
-async function launch(services: FakeServices = createServicesWithShare()) {
+async function launchFeatures(services: FakeServices = createServicesWithShare()) {
   const features = createFeatures(services);
   await features.restoration;
   const { receivedShares } = features;
@@ -24,7 +24,7 @@ async function launch(services: FakeServices = createServicesWithShare()) {
 }
 
 async function launchWatching(services?: FakeServices) {
-  const app = await launch(services);
+  const app = await launchFeatures(services);
   await app.receivedShares.openInput(SHARE_LINK);
   const stopWatching = app.receivedShares.watchShare(SHARE_ID);
   await app.clock.advanceBy(0);
@@ -41,7 +41,7 @@ describe('opening a link', () => {
   it.each([`Follow me: ${SHARE_LINK}.`, `${SHARE_LINK}/`, `${SHARE_LINK}?utm=chat`, SHARE_ID])(
     'opens %s',
     async (text) => {
-      const { receivedShares } = await launch();
+      const { receivedShares } = await launchFeatures();
       expect(await receivedShares.openInput(text)).toEqual({
         outcome: 'opened',
         shareId: SHARE_ID,
@@ -50,33 +50,33 @@ describe('opening a link', () => {
   );
 
   it('lists a share once, however often it is opened', async () => {
-    const { receivedShares, getShares } = await launch();
+    const { receivedShares, getShares } = await launchFeatures();
     await receivedShares.openInput(SHARE_LINK);
     await receivedShares.openInput(SHARE_LINK);
     expect(getShares()).toHaveLength(1);
   });
 
   it('reports a missing connection, not an ended share', async () => {
-    const { receivedShares, fakeRelay } = await launch();
+    const { receivedShares, fakeRelay } = await launchFeatures();
     fakeRelay.setOnline(false);
     expect(await receivedShares.openInput(SHARE_LINK)).toEqual({ outcome: 'unreachable' });
   });
 
   it('does not take the 404 of a captive portal for an ended share', async () => {
-    const { receivedShares, fakeRelay } = await launch();
+    const { receivedShares, fakeRelay } = await launchFeatures();
     fakeRelay.intercept = () => new Response('<html>Log in</html>', { status: 404 });
     expect(await receivedShares.openInput(SHARE_LINK)).toEqual({ outcome: 'unreachable' });
   });
 
   it('opens a known share without a connection', async () => {
-    const { receivedShares, fakeRelay } = await launch();
+    const { receivedShares, fakeRelay } = await launchFeatures();
     await receivedShares.openInput(SHARE_LINK);
     fakeRelay.setOnline(false);
     expect(await receivedShares.openInput(SHARE_LINK)).toMatchObject({ outcome: 'opened' });
   });
 
   it('keeps the 20 most recent entries', async () => {
-    const { receivedShares, getShares } = await launch();
+    const { receivedShares, getShares } = await launchFeatures();
     for (let index = 0; index < 21; index++) await receivedShares.openInput(`${index}.500, 8.800`);
     expect(getShares().map((share) => share.lastFix?.lat)).toEqual(
       Array.from({ length: 20 }, (_, index) => 20.5 - index),
@@ -184,7 +184,7 @@ describe('after a restart', () => {
   it('has the last fix without a connection', async () => {
     const { services } = await launchWatching();
     services.fakeRelay.setOnline(false);
-    const { getShare } = await launch(restartProcess(services));
+    const { getShare } = await launchFeatures(restartProcess(services));
     expect(getShare()?.lastFix).toMatchObject(FIELD_IN_HESSE);
   });
 
@@ -192,14 +192,14 @@ describe('after a restart', () => {
     const { services } = await launchWatching();
     const restarted = restartProcess(services);
     await restarted.clock.advanceBy(SHARE_LIFETIME_MS);
-    const { getStoredText } = await launch(restarted);
+    const { getStoredText } = await launchFeatures(restarted);
     expect(getStoredText()).not.toContain('49.856');
   });
 });
 
 describe('a position by text message', () => {
   it('opens without a connection', async () => {
-    const { receivedShares, fakeRelay, clock, getShare } = await launch();
+    const { receivedShares, fakeRelay, clock, getShare } = await launchFeatures();
     fakeRelay.setOnline(false);
     await receivedShares.openInput(createTextMessage(clock.getTimeMs()));
     expect(getShare()).toMatchObject({ fixSource: 'textMessage', lastFix: LANDING_FIELD });
@@ -231,13 +231,13 @@ describe('a position by text message', () => {
   });
 
   it('is ignored if its time is more than 4 hours ahead', async () => {
-    const { receivedShares, clock, getShare } = await launch();
+    const { receivedShares, clock, getShare } = await launchFeatures();
     await receivedShares.openInput(createTextMessage(clock.getTimeMs() + 5 * 3_600_000));
     expect(getShare()).toMatchObject({ fixSource: 'live', lastFix: FIELD_IN_HESSE });
   });
 
   it('is erased 4 hours after its time', async () => {
-    const { receivedShares, clock, getShare } = await launch();
+    const { receivedShares, clock, getShare } = await launchFeatures();
     await receivedShares.openInput(createTextMessage(clock.getTimeMs() - 3_600_000));
     await clock.advanceBy(SHARE_LIFETIME_MS - 3_600_000);
     expect(getShare()?.lastFix).toBeNull();
@@ -246,7 +246,7 @@ describe('a position by text message', () => {
 
 describe('pasted coordinates', () => {
   it('never reach the relay', async () => {
-    const { receivedShares, clock, fakeRelay, getShares } = await launch();
+    const { receivedShares, clock, fakeRelay, getShares } = await launchFeatures();
     await receivedShares.openInput('N49.856 E8.8135');
     receivedShares.watchShare(getShares()[0]!.shareId);
     await clock.advanceBy(20_000);
@@ -254,7 +254,7 @@ describe('pasted coordinates', () => {
   });
 
   it('leave the list after 4 hours', async () => {
-    const { receivedShares, clock, getShares } = await launch();
+    const { receivedShares, clock, getShares } = await launchFeatures();
     await receivedShares.openInput('49,856 8,8135');
     expect(getShares()).toHaveLength(1);
     await clock.advanceBy(SHARE_LIFETIME_MS);

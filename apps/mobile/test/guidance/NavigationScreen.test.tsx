@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SHARE_ID } from '../crew/crewFixtures';
 import { buildRoute } from '../fakes/buildRoute';
-import { perform, pressButton } from '../renderApp';
+import { performAction, pressButton } from '../renderApp';
 import { createOffRouteFixes, EAST, getPoint, NORTH, START, WEST } from './guidanceFixtures';
 import { BALLOON, createNavigationServices, goToBalloon } from './navigationFixtures';
 
@@ -48,7 +48,7 @@ describe('before the first route', () => {
   it('offers another off-road level when there is no route', async () => {
     const { router, sendFixes } = await goToBalloonWithFailure(new RoutingError('no_route', ''));
     router.recover();
-    await perform(() => fireEvent.press(screen.getByRole('radio', { name: 'All' })));
+    await performAction(() => fireEvent.press(screen.getByRole('radio', { name: 'All' })));
     await sendFixes(START);
     expect(router.requests.at(-1)?.profile).toBe('all');
   });
@@ -142,7 +142,7 @@ describe('while guiding', () => {
 
   it('keeps the balloon on the map when the share ends', async () => {
     const { services } = await goToBalloon();
-    await perform(() => services.fakeRelay.endShare(SHARE_ID));
+    await performAction(() => services.fakeRelay.endShare(SHARE_ID));
     expect(screen.getByText('Guiding to the last known position')).toBeVisible();
     expect(services.mapRenderer.getMarker('balloon')?.point).toEqual(BALLOON);
   });

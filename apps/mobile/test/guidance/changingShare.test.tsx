@@ -4,14 +4,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SHARE_ID, SHARE_LINK } from '../crew/crewFixtures';
 import { API_URL } from '../fakes/createFakeServices';
-import { perform, pressButton } from '../renderApp';
+import { performAction, pressButton } from '../renderApp';
 import { START } from './guidanceFixtures';
 import { createNavigationServices, goToBalloon, openBalloonMap } from './navigationFixtures';
 
 const LANDING_FIELD = { lat: 45.82, lon: 1.33 };
 
 function selectLevel(name: string) {
-  return perform(() => fireEvent.press(screen.getByRole('radio', { name })));
+  return performAction(() => fireEvent.press(screen.getByRole('radio', { name })));
 }
 
 describe('while the first route has failed', () => {
@@ -39,7 +39,7 @@ describe('while the first route has failed', () => {
 
   it('offers Retry in place of the off-road levels once the share has ended', async () => {
     const { services } = await goToBalloonWithFailure(new RoutingError('no_route', ''));
-    await perform(() => services.fakeRelay.endShare(SHARE_ID));
+    await performAction(() => services.fakeRelay.endShare(SHARE_ID));
     expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
   });
 });
@@ -56,7 +56,7 @@ describe('while navigating', () => {
     await sendFixes(START);
     await selectLevel('Off');
     await pressButton('Go to balloon');
-    await perform(() => services.linkHandler.receiveUrl(SHARE_LINK));
+    await performAction(() => services.linkHandler.receiveUrl(SHARE_LINK));
     await pressButton('Go to balloon');
     expect(features.guidance.store.getState().session?.profile).toBe('off');
   });
@@ -67,7 +67,7 @@ describe('while navigating', () => {
     const otherShareId = 'B'.repeat(21);
     services.fakeRelay.createShare(otherShareId);
     services.fakeRelay.publishFix(otherShareId, LANDING_FIELD);
-    await perform(() => services.linkHandler.receiveUrl(`${API_URL}/s/${otherShareId}`));
+    await performAction(() => services.linkHandler.receiveUrl(`${API_URL}/s/${otherShareId}`));
     expect(features.guidance.store.getState().session).toMatchObject({
       status: 'guiding',
       balloon,
@@ -77,8 +77,10 @@ describe('while navigating', () => {
   it('drops the notice of the ended share for a position by text message', async () => {
     const { services, features } = await goToBalloon();
     const fix = { ...services.fakeRelay.getSnapshot(SHARE_ID)!.fix!, ...LANDING_FIELD };
-    await perform(() => services.fakeRelay.endShare(SHARE_ID));
-    await perform(() => features.receivedShares.openInput(buildTextMessageLink(API_URL, fix)));
+    await performAction(() => services.fakeRelay.endShare(SHARE_ID));
+    await performAction(() =>
+      features.receivedShares.openInput(buildTextMessageLink(API_URL, fix)),
+    );
     expect(screen.queryByText('Guiding to the last known position')).toBeNull();
   });
 });

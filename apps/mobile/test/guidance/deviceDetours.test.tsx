@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { perform, pressButton } from '../renderApp';
+import { performAction, pressButton } from '../renderApp';
 import { createFarmlandServices, FARMLAND_START, getFarmlandPoint } from './farmlandPackage';
 import { openBalloonMap } from './navigationFixtures';
 
 async function blockRoadAt(eastM: number, northM: number) {
   const app = await openBalloonMap(createFarmlandServices());
-  await perform(() => app.services.fakeRelay.setOnline(false));
+  await performAction(() => app.services.fakeRelay.setOnline(false));
   await app.sendFixes(FARMLAND_START);
-  await perform(() => fireEvent.press(screen.getByRole('radio', { name: 'All' })));
+  await performAction(() => fireEvent.press(screen.getByRole('radio', { name: 'All' })));
   await pressButton('Go to balloon');
   await app.drive(FARMLAND_START, getFarmlandPoint(0, 0));
   await app.drive(getFarmlandPoint(0, 0), getFarmlandPoint(eastM, northM));

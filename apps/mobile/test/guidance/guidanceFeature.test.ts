@@ -7,7 +7,7 @@ import { flushPromises } from '../fakes/FakeClock';
 import { createOffRouteFixes, getPoint, START } from './guidanceFixtures';
 import { BALLOON, createNavigationServices } from './navigationFixtures';
 
-async function launch(services: FakeServices) {
+async function launchFeatures(services: FakeServices) {
   const features = createFeatures(services);
   await features.restoration;
   await flushPromises();
@@ -19,7 +19,7 @@ async function startNavigation(
   { services, router } = createNavigationServices(),
   input = SHARE_LINK,
 ) {
-  const { features, getSession } = await launch(services);
+  const { features, getSession } = await launchFeatures(services);
   await features.receivedShares.openInput(input);
   features.guidance.startNavigation(
     features.receivedShares.store.getState().shares[0].shareId,
@@ -99,7 +99,7 @@ describe('the runner', () => {
 
   it('starts no route at a cached position', async () => {
     const { services, router } = createNavigationServices();
-    const { features } = await launch(services);
+    const { features } = await launchFeatures(services);
     await features.receivedShares.openInput(SHARE_LINK);
     features.guidance.startNavigation(SHARE_ID, 'all');
     const timestampMs = services.clock.getTimeMs() - 3_600_000;
@@ -218,7 +218,7 @@ describe('when the share ends while the crew drives', () => {
 
   it('does not resume after process death', async () => {
     const { services } = await endShareWhileDriving();
-    expect((await launch(restartProcess(services))).getSession()).toBeNull();
+    expect((await launchFeatures(restartProcess(services))).getSession()).toBeNull();
   });
 });
 
@@ -228,7 +228,7 @@ describe('after process death', () => {
     features.guidance.reportRoadBlocked();
     await flushPromises();
     const blockedPoints = getSession()?.blockedPoints;
-    const restarted = await launch(restartProcess(services));
+    const restarted = await launchFeatures(restartProcess(services));
     await services.locationProvider.emit(getPoint(0, 5));
     expect(restarted.getSession()?.status).toBe('guiding');
     expect(router.requests[2]).toMatchObject({ profile: 'all', blockedPoints });
@@ -237,14 +237,14 @@ describe('after process death', () => {
   it('does not resume a navigation that the user ended', async () => {
     const { services, features } = await startNavigation();
     features.guidance.endNavigation();
-    expect((await launch(restartProcess(services))).getSession()).toBeNull();
+    expect((await launchFeatures(restartProcess(services))).getSession()).toBeNull();
   });
 
   it('stops background location if the share has expired meanwhile', async () => {
     const { services } = await startNavigation();
     const restartedServices = restartProcess(services);
     await services.clock.jumpBy(SHARE_LIFETIME_MS);
-    await launch(restartedServices);
+    await launchFeatures(restartedServices);
     expect(services.locationProvider.isBackgroundOn).toBe(false);
   });
 });

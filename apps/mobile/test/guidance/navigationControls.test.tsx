@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { perform, pressButton } from '../renderApp';
+import { performAction, pressButton } from '../renderApp';
 import { createOffRouteFixes } from './guidanceFixtures';
 import { BALLOON, goToBalloon } from './navigationFixtures';
 
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
 function pressHardwareBack() {
-  return perform(() => addBackListener.mock.lastCall?.[1]());
+  return performAction(() => addBackListener.mock.lastCall?.[1]());
 }
 
 describe('voice', () => {
@@ -45,13 +45,13 @@ describe('camera', () => {
 
   it('stops following after a pan', async () => {
     const { services } = await goToBalloon();
-    await perform(() => services.mapRenderer.simulateUserPan());
+    await performAction(() => services.mapRenderer.simulateUserPan());
     expect(services.mapRenderer.props.camera).toBeNull();
   });
 
   it('follows again after Recenter', async () => {
     const { services } = await goToBalloon();
-    await perform(() => services.mapRenderer.simulateUserPan());
+    await performAction(() => services.mapRenderer.simulateUserPan());
     await pressButton('Recenter');
     expect(services.mapRenderer.props.camera?.pitchDeg).toBe(45);
   });

@@ -3,7 +3,7 @@ import type { LatLon, Route } from '@downwind/routing/route';
 import { createServicesWithShare, launchWithLink, SHARE_ID } from '../crew/crewFixtures';
 import type { SampleFields } from '../fakes/FakeLocationProvider';
 import { FakeRouter } from '../fakes/FakeRouter';
-import { perform, pressButton } from '../renderApp';
+import { performAction, pressButton } from '../renderApp';
 import { RIGHT_TURN_ROUTE, START } from './guidanceFixtures';
 import { createFixes } from './SimulatedNavigation';
 
@@ -25,7 +25,7 @@ export async function openBalloonMap({ services, router } = createNavigationServ
   /** Sends each fix one second after the previous one. */
   async function sendFixes(...fixes: SampleFields[]) {
     for (const fix of fixes) {
-      await perform(async () => {
+      await performAction(async () => {
         await services.clock.advanceBy(1000);
         // Not awaited: the callback lasts as long as a stalled route request.
         void services.locationProvider.emit(fix);
@@ -39,7 +39,7 @@ export async function openBalloonMap({ services, router } = createNavigationServ
     sendFixes,
     drive: (from: LatLon, to: LatLon) => sendFixes(...createFixes(from, to, 20)),
     publishBalloon: (fix: Parameters<typeof services.fakeRelay.publishFix>[1]) =>
-      perform(() => services.fakeRelay.publishFix(SHARE_ID, fix)),
+      performAction(() => services.fakeRelay.publishFix(SHARE_ID, fix)),
   };
 }
 

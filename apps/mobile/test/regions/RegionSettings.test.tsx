@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../fakes/createFakeServices';
-import { createTestServices, perform, pressButton, renderApp } from '../renderApp';
+import { createTestServices, performAction, pressButton, renderApp } from '../renderApp';
 import {
   corruptFiles,
   failWrites,
@@ -33,7 +33,7 @@ async function downloadRegion(fields = {}) {
 async function offerUpdate() {
   const regions = await downloadRegion();
   offerRegion(services, { dataVersion: '2027-02-01' });
-  await perform(regions.loadOffers);
+  await performAction(regions.loadOffers);
 }
 
 beforeEach(() => {
@@ -75,7 +75,7 @@ describe('Hesse', () => {
     async function readCorruptPage() {
       const regions = await openSettings();
       corruptFiles(services);
-      await perform(() =>
+      await performAction(() =>
         expect(() => regions.store.getState().packages[0].findLines(VIEWPORT)).toThrow(),
       );
     }

@@ -2,7 +2,7 @@ import { SHARE_LIFETIME_MS } from '@downwind/core';
 import { getDistanceM, toLatLon } from '@downwind/routing/geometry';
 import { screen } from '@testing-library/react-native';
 
-import { perform, pressButton } from '../renderApp';
+import { performAction, pressButton } from '../renderApp';
 import { getReadout, renderPilotView } from './renderPilot';
 import { getUploadedFixes, type FlightOptions } from './simulatedFlight';
 
@@ -34,7 +34,7 @@ describe('readouts', () => {
 
   it('show a descent in aviation units', async () => {
     const { features } = await renderInFlight({ climbRateMs: -2, courseDeg: 74 });
-    await perform(() => features.settings.updateSettings({ units: 'aviation' }));
+    await performAction(() => features.settings.updateSettings({ units: 'aviation' }));
     expect(READOUT_LABELS.map(getReadout)).toEqual([
       '1509 ft',
       '−390 ft/min',
@@ -101,7 +101,7 @@ describe('map', () => {
 
   it('stops following after a pan, until the pilot recenters', async () => {
     const { map } = await renderInFlight({ speedMs: 0 });
-    await perform(() => map.simulateUserPan());
+    await performAction(() => map.simulateUserPan());
     expect(map.props.camera).toBeNull();
     await pressButton('Center on balloon');
     expect(map.props.camera?.center).toEqual(map.getMarker('balloon')?.point);

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { QrCode } from '../../src/ui';
 import { API_URL } from '../fakes/createFakeServices';
 import { createErrorResponse } from '../fakes/FakeRelay';
-import { createTestServices, perform, pressButton } from '../renderApp';
+import { createTestServices, performAction, pressButton } from '../renderApp';
 import { renderShareScreen, stopSharing } from './renderPilot';
 import { stallRequests } from './simulatedFlight';
 
@@ -179,7 +179,7 @@ describe('stopping', () => {
     const releaseRequests = stallRequests(services, shareId);
     await stopSharing();
     expect(screen.getByText('Deleting your shared position…')).toBeVisible();
-    await perform(releaseRequests);
+    await performAction(releaseRequests);
     expect(screen.getByText('Shared position deleted')).toBeVisible();
   });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { selectActiveShare } from '../../src/features/sharing';
 import type { FakeServices } from '../fakes/createFakeServices';
-import { perform, pressButton, renderApp } from '../renderApp';
+import { performAction, pressButton, renderApp } from '../renderApp';
 import { SimulatedFlight, type FlightOptions } from './simulatedFlight';
 
 /** The real app after a tap on Share position. */
@@ -15,7 +15,7 @@ export async function renderShareScreen(services?: FakeServices) {
     /** Empty if the relay has not created the share. */
     shareId: selectActiveShare(app.features.sharing.store.getState())?.id ?? '',
     flyFor: (durationS: number, options?: FlightOptions) =>
-      perform(() => flight.flyFor(durationS, options)),
+      performAction(() => flight.flyFor(durationS, options)),
   };
 }
 

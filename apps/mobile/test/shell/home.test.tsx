@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchWithLink, SHARE_ID } from '../crew/crewFixtures';
-import { perform, pressButton, renderApp } from '../renderApp';
+import { performAction, pressButton, renderApp } from '../renderApp';
 
 async function launchWithRecentShare() {
   const app = await launchWithLink();
@@ -46,7 +46,7 @@ it('turns a live entry stale after 60 s', async () => {
 
 it('marks an entry as ended', async () => {
   const { services } = await launchWithRecentShare();
-  await perform(() => services.fakeRelay.endShare(SHARE_ID));
+  await performAction(() => services.fakeRelay.endShare(SHARE_ID));
   expect(screen.getByText('Ended')).toBeVisible();
 });
 

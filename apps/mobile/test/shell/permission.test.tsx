@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { LocationPermission } from '../../src/services/LocationProvider';
 import { createServicesWithShare, launchWithLink } from '../crew/crewFixtures';
-import { createTestServices, perform, pressButton, renderApp } from '../renderApp';
+import { createTestServices, performAction, pressButton, renderApp } from '../renderApp';
 
 async function tapShareWith(permission: Partial<LocationPermission>) {
   const services = createTestServices();
@@ -56,7 +56,7 @@ it('opens the system settings', async () => {
 it('continues when the user returns with the permission granted', async () => {
   const { locationProvider, device } = await tapShareWith({ foreground: 'denied' });
   locationProvider.permission.foreground = 'granted';
-  await perform(() => device.setInForeground(true));
+  await performAction(() => device.setInForeground(true));
   expect(screen.getByRole('button', { name: 'Send link' })).toBeVisible();
 });
 
@@ -64,7 +64,7 @@ it('starts nothing for a permission that is granted after the user went back', a
   const { locationProvider, device } = await tapShareWith({ foreground: 'denied' });
   await pressButton('Back');
   locationProvider.permission.foreground = 'granted';
-  await perform(() => device.setInForeground(true));
+  await performAction(() => device.setInForeground(true));
   expect(locationProvider.isBackgroundOn).toBe(false);
 });
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFeatures } from '../../src/features/createFeatures';
 import { restartProcess, type FakeServices } from '../fakes/createFakeServices';
-import { createTestServices, perform, pressButton, renderApp } from '../renderApp';
+import { createTestServices, performAction, pressButton, renderApp } from '../renderApp';
 
 async function openSettings() {
   const app = await renderApp();
@@ -22,20 +22,20 @@ it.each([
   ['Google Maps', { externalApp: 'google' }],
 ])('keeps the choice of %s across a restart', async (name, expectedSettings) => {
   const { services } = await openSettings();
-  await perform(() => fireEvent.press(screen.getByRole('radio', { name })));
+  await performAction(() => fireEvent.press(screen.getByRole('radio', { name })));
   expect(await getSettingsAfterRestart(services)).toMatchObject(expectedSettings);
 });
 
 it('keeps the voice off across a restart', async () => {
   const { services } = await openSettings();
-  await perform(() => fireEvent(screen.getByRole('switch'), 'valueChange', false));
+  await performAction(() => fireEvent(screen.getByRole('switch'), 'valueChange', false));
   expect(await getSettingsAfterRestart(services)).toMatchObject({ voice: false });
 });
 
 it('shows a failed save', async () => {
   const { services } = await openSettings();
   jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
-  await perform(() => fireEvent.press(screen.getByRole('radio', { name: 'Aviation' })));
+  await performAction(() => fireEvent.press(screen.getByRole('radio', { name: 'Aviation' })));
   expect(screen.getByText(/could not be saved/)).toBeVisible();
 });
 

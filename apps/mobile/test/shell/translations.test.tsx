@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { resources } from '../../src/locales';
-import { createTestServices, perform, renderApp } from '../renderApp';
+import { createTestServices, performAction, renderApp } from '../renderApp';
 
 function listTexts(translations: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(translations).flatMap(([key, value]) =>
@@ -48,6 +48,6 @@ it('uppercases Turkish labels with a dotted İ', async () => {
 it('follows a language change in the system settings', async () => {
   const { services } = await renderWithLanguages('en-GB');
   services.device.languageTags = ['fr-FR'];
-  await perform(() => services.device.setInForeground(true));
+  await performAction(() => services.device.setInForeground(true));
   expect(screen.getByRole('button', { name: 'Partager la position' })).toBeVisible();
 });

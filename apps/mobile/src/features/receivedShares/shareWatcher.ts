@@ -28,7 +28,7 @@ export function createShareWatcher({
 }: Dependencies): ShareWatcher {
   const watches = new Map<string, { subscription: ShareSubscription; referenceCount: number }>();
 
-  function subscribe({
+  function startSubscription({
     shareId,
     lastFix,
     fixSource,
@@ -48,11 +48,12 @@ export function createShareWatcher({
   return {
     watchShare(share) {
       const watch = watches.get(share.shareId) ?? {
-        subscription: subscribe(share),
+        subscription: startSubscription(share),
         referenceCount: 0,
       };
       // A device clock that is set forward ends a subscription although the relay has the share.
-      if (watch.subscription.getState().status === 'ended') watch.subscription = subscribe(share);
+      if (watch.subscription.getState().status === 'ended')
+        watch.subscription = startSubscription(share);
       watch.referenceCount += 1;
       watches.set(share.shareId, watch);
       return () => {

@@ -72,8 +72,8 @@ function updateBand(bands: readonly WindBand[], leg: Leg, bandHeightM: number): 
   const updatedBand = {
     lowerAltitudeM,
     upperAltitudeM: lowerAltitudeM + bandHeightM,
-    eastSpeedMs: interpolate(previous?.eastSpeedMs ?? 0, leg.eastSpeedMs, legWeight),
-    northSpeedMs: interpolate(previous?.northSpeedMs ?? 0, leg.northSpeedMs, legWeight),
+    eastSpeedMs: interpolateSpeedMs(previous?.eastSpeedMs ?? 0, leg.eastSpeedMs, legWeight),
+    northSpeedMs: interpolateSpeedMs(previous?.northSpeedMs ?? 0, leg.northSpeedMs, legWeight),
     durationS,
     measuredAtMs: leg.measuredAtMs,
   };
@@ -82,6 +82,6 @@ function updateBand(bands: readonly WindBand[], leg: Leg, bandHeightM: number): 
   );
 }
 
-function interpolate(from: number, to: number, fraction: number): number {
+function interpolateSpeedMs(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
