@@ -29,6 +29,8 @@ export interface PhoneSettings extends LocationPermission {
   hasBundledPackage: boolean;
   /** Null follows the browser. */
   language: string | null;
+  /** The system's font size, as a multiple of its default. Read when the app starts. */
+  fontScale: number;
   isMuted: boolean;
   drivingSpeedKmh: number;
   /** Takes off when a share starts, and drives and walks when a navigation starts. */
@@ -82,6 +84,7 @@ const DEFAULT_SETTINGS: PhoneSettings = {
   isDiskFull: false,
   hasBundledPackage: true,
   language: null,
+  fontScale: 1,
   isMuted: false,
   drivingSpeedKmh: 50,
   movesAutomatically: true,

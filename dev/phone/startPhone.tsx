@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 
 import { createServices, createStandIns } from './createServices';
 import { createSimulator } from './createSimulator';
+import { emulateFontScale } from './emulateFontScale';
 import { moveAutomatically } from './moveAutomatically';
 import './phone.css';
 import { SimulatedMotion } from './SimulatedMotion';
@@ -14,6 +15,8 @@ export async function startPhone(): Promise<void> {
   const settingsJson = new URLSearchParams(location.search).get('settings') ?? '{}';
   const standIns = await createStandIns(JSON.parse(settingsJson));
   const { store } = standIns;
+  const { fontScale } = store.getState().settings;
+  if (fontScale !== 1) emulateFontScale(fontScale);
 
   const services = createServices(standIns, () => {
     window.phone = { simulator, store };

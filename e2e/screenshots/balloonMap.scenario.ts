@@ -12,6 +12,7 @@ test('open link, without an answer', async ({ phone, capture }) => {
 });
 
 test('open link, malformed', async ({ phone, capture }) => {
+  await phone.waitForText(phone.t('home:emptyTitle'));
   await phone.simulator.openUrl('downwind://s/k7Qm2x');
   await phone.waitForText(phone.t('crew:open.endedTitle'));
   await capture('open-link-ended');

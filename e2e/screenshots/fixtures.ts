@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
+import { Phone } from '../support/Phone';
 import { test as previewTest } from '../support/previewFixtures';
 import { findClippedText } from './findClippedText';
 
@@ -35,6 +36,13 @@ export const test = previewTest.extend<{ capture: Capture }, { morningClock: voi
     },
     { scope: 'worker', auto: true },
   ],
+
+  phone: async ({ page, locale, phoneSettings }, use, { project }) => {
+    const { fontScale } = project.metadata;
+    const phone = await Phone.open(page, locale, { ...phoneSettings, fontScale });
+    await use(phone);
+    phone.assertNoPageErrors();
+  },
 
   /** Writes `<name>.<variant>.png` with the phone's clock stopped, and fails on clipped text. */
   capture: ({ page }, use, { project }) =>

@@ -48,8 +48,8 @@ test('settings', async ({ phone, capture }) => {
   await phone.waitForText(t('settings:units.title'));
   await capture('settings');
 
-  await phone.getText(t('settings:privacy.maps')).scrollIntoViewIfNeeded();
-  await capture('settings-privacy');
+  await phone.getText(t('settings:disclaimer.title')).evaluate((title) => title.scrollIntoView());
+  await capture('settings-disclaimer-and-privacy');
   await phone.getText(/ \d+\.\d+\.\d+$/).scrollIntoViewIfNeeded();
   await capture('settings-credits');
 });

@@ -27,6 +27,23 @@ async function openBalloonInFrance(phone: Phone) {
   await phone.waitForText(phone.t('core:balloon.landed'));
 }
 
+/** Returns true in landscape, where the details open as a sheet of their own. */
+async function openDetails(phone: Phone) {
+  const isLandscape = await phone.getControl(phone.t('guidance:control.more')).isVisible();
+  await phone.tap(phone.t(isLandscape ? 'guidance:control.more' : 'showMore'));
+  return isLandscape;
+}
+
+async function failRouteRequests(phone: Phone) {
+  await phone.page.route('**/route', (interception) =>
+    interception.fulfill({
+      status: 422,
+      json: { code: 'no_route', message: 'No route' },
+      headers: CORS_HEADERS,
+    }),
+  );
+}
+
 /** A straight line with `maneuver` after 200 m, and a right turn 200 m later. */
 function createFixedRoute({ from, to }: RouteRequest, maneuver: Partial<Maneuver>): Route {
   const maneuvers: Partial<Maneuver>[] = [
@@ -95,9 +112,7 @@ test('chasing a flying balloon', async ({ phone, capture }) => {
   await phone.runUntil(phone.getText(t('guidance:notice.balloonMoved')));
   await capture('navigation-balloon-moved');
 
-  // In landscape, the details open as a sheet of their own.
-  const isLandscape = await phone.getControl(t('guidance:control.more')).isVisible();
-  await phone.tap(t(isLandscape ? 'guidance:control.more' : 'showMore'));
+  const isLandscape = await openDetails(phone);
   await capture('navigation-details');
   await (isLandscape ? phone.page.keyboard.press('Escape') : phone.tap(t('showLess')));
 
@@ -109,6 +124,49 @@ test('chasing a flying balloon', async ({ phone, capture }) => {
   await phone.waitForText(t('guidance:notice.shareEnded'));
   await simulator.runFor(9);
   await capture('navigation-share-ended');
+});
+
+test('balloon overhead', async ({ phone, capture }) => {
+  const { t, simulator } = phone;
+  const { position } = await phone.openBalloon({ progress: 0.45 });
+  await simulator.updateBalloon({ hasSignal: false });
+  await simulator.movePhone(position);
+  await phone.waitForText(t('core:balloon.flying'));
+  await goToBalloon(phone);
+  await waitForRoute(phone);
+  await phone.runUntil(phone.getText(t('guidance:status.overhead')));
+  await capture('navigation-overhead');
+});
+
+test('stale balloon, then Home', async ({ phone, capture }) => {
+  const { t, simulator } = phone;
+  await phone.openBalloon({ progress: 0.45 });
+  await phone.waitForText(t('core:balloon.flying'));
+  await goToBalloon(phone);
+  await waitForRoute(phone);
+  await simulator.updateBalloon({ hasSignal: false });
+  await simulator.skipTime(120);
+  await simulator.runFor(2);
+  await capture('navigation-stale-balloon');
+
+  await openDetails(phone);
+  await phone.tap(t('guidance:control.leave'));
+  await phone.waitForText(t('guidance:card.navigating'));
+  await capture('home-navigating');
+});
+
+test('no other way', async ({ phone, capture }) => {
+  const { t } = phone;
+  await openBalloonInFrance(phone);
+  await goToBalloon(phone);
+  await waitForRoute(phone, 'server');
+  await phone.simulator.drive();
+  await phone.simulator.runFor(20);
+  await phone.simulator.park();
+  await failRouteRequests(phone);
+  await phone.tap(t('guidance:control.roadBlocked'));
+  await phone.waitForText(t('guidance:status.noAlternative'));
+  await capture('navigation-no-other-way');
 });
 
 test('detours', async ({ phone, capture }) => {
@@ -156,13 +214,7 @@ test('on the server, which then fails', async ({ phone, capture }) => {
 });
 
 test('no route', async ({ phone, capture }) => {
-  await phone.page.route('**/route', (interception) =>
-    interception.fulfill({
-      status: 422,
-      json: { code: 'no_route', message: 'No route' },
-      headers: CORS_HEADERS,
-    }),
-  );
+  await failRouteRequests(phone);
   await openBalloonInFrance(phone);
   await goToBalloon(phone);
   await phone.waitForText(phone.t('guidance:failure.no_route.body'));

@@ -27,6 +27,8 @@ test('share, creating then failed', async ({ phone, capture }) => {
   await capture('share-creating');
   await phone.runUntil(phone.getText(phone.t('pilot:failed.title')));
   await capture('share-failed');
+  await phone.tap(phone.t('back'));
+  await capture('home-share-failed');
 });
 
 test('share, sending then queued', async ({ phone, capture }) => {
@@ -56,11 +58,23 @@ test('share, stopped offline before the first position', async ({ phone, capture
   await capture('share-deletion-pending');
 });
 
+test('share, location revoked', async ({ phone, capture }) => {
+  await startSharing(phone);
+  await phone.simulator.updatePhone({ foreground: 'denied' });
+  await phone.restartApp();
+  await phone.tap(phone.t('home:sharePosition'));
+  await phone.waitForText(phone.t('permission:needed.denied'));
+  await capture('share-location-revoked', SHORTENED_LINK);
+});
+
 test('share, expiring then expired', async ({ phone, capture }) => {
   await startSharing(phone);
   await phone.simulator.skipTime(SHARE_LIFETIME_S - 25 * 60);
   await phone.simulator.runFor(10);
   await capture('share-expiring-soon', SHORTENED_LINK);
+  await phone.tap(phone.t('back'));
+  await capture('home-share-expiring-soon');
+  await phone.tap(phone.t('home:sharePosition'));
   await phone.simulator.skipTime(25 * 60);
   await capture('share-expired');
   await phone.tap(phone.t('back'));

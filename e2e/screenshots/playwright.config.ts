@@ -16,7 +16,7 @@ export default defineConfig({
     options.themes.flatMap((theme) =>
       options.languages.map((language) => ({
         name: `${device}-${theme}-${language}`,
-        metadata: { outputDirectory: options.outputDirectory },
+        metadata: { outputDirectory: options.outputDirectory, fontScale: options.fontScale },
         use: {
           viewport: DEVICES[device],
           colorScheme: THEMES[theme],

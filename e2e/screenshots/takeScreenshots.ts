@@ -12,13 +12,14 @@ function createListOption(flags: string, description: string, choices: object) {
   return new Option(flags, description).choices(names).default([names[0]]);
 }
 
-const { outputDirectory, filter, device, theme, language, scale, workers } = program
+const { outputDirectory, filter, device, theme, language, fontScale, scale, workers } = program
   .name('npm run screenshots --')
   .requiredOption('--output-directory <directory>', 'where the PNG files are written')
   .option('--filter <pattern>', 'regular expression for file names and scenario titles', '.')
   .addOption(createListOption('--device <names...>', 'screen sizes', DEVICES))
   .addOption(createListOption('--theme <names...>', 'color schemes', THEMES))
   .addOption(createListOption('--language <codes...>', 'languages', LOCALES))
+  .option('--font-scale <factor>', "the phone's system font size", '1')
   .option('--scale <factor>', 'pixels per point', '1')
   .option('--workers <count>', 'browsers that run in parallel', '2')
   .parse()
@@ -29,6 +30,7 @@ const options: ScreenshotOptions = {
   devices: device,
   themes: theme,
   languages: language,
+  fontScale: Number(fontScale),
   scale: Number(scale),
 };
 

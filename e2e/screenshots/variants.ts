@@ -14,5 +14,6 @@ export interface ScreenshotOptions {
   devices: (keyof typeof DEVICES)[];
   themes: (keyof typeof THEMES)[];
   languages: (keyof typeof LOCALES)[];
+  fontScale: number;
   scale: number;
 }
