@@ -34,7 +34,7 @@ test('greys the marker when no fix follows within 60 s', async ({ page, share, v
 test('says that a stale balloon was last seen moving', async ({ page, share }) => {
   await share.postFix({ ageMs: 3 * 60_000 });
   await page.goto(share.link);
-  await expect(page.getByText(/Last seen \d min ago, moving east at 16 km\/h/)).toBeVisible();
+  await expect(page.getByText(/Last seen \d\smin ago, moving east at 16\skm\/h/)).toBeVisible();
 });
 
 test('shows "No recent update" after 10 min', async ({ page, share }) => {
@@ -53,7 +53,7 @@ for (const errorMs of [-3_600_000, 3_600_000]) {
     await page.clock.setSystemTime(relay.getTimeMs() + errorMs);
     await share.postFix({ ageMs: 20 * 60_000 });
     await page.goto(share.link);
-    await expect(viewer.age).toHaveText(/Updated 2\d min ago/);
+    await expect(viewer.age).toHaveText(/Updated 2\d\smin ago/);
   });
 }
 

@@ -11,7 +11,7 @@ function createLink(share: TestShare, ageMs = 20 * 60_000, lat = 49.7) {
 test('shows the position as a fixed point with its age', async ({ page, share, viewer }) => {
   await page.goto(createLink(share));
   await expect(viewer.coordinates).toHaveText(TEXT_COORDINATES);
-  await expect(viewer.age).toHaveText(/Position from 2\d min ago/);
+  await expect(viewer.age).toHaveText(/Position from 2\d\smin ago/);
   await expect(viewer.marker).toHaveAttribute('data-status', 'fixed');
 });
 

@@ -38,9 +38,9 @@ export function HeroCard({
     >
       {props.artwork}
       <Label color={textColor}>{props.audience}</Label>
-      <View style={styles.row}>
+      <View style={[styles.row, props.artwork !== undefined && styles.belowArtwork]}>
         <View style={styles.texts}>
-          <Text variant="title" color={textColor} style={styles.title}>
+          <Text variant="title" color={textColor} maxFontSizeMultiplier={1.3} style={styles.title}>
             {props.title}
           </Text>
           <Text color={textColor}>{props.subtitle}</Text>
@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  // Text that wraps makes the card taller instead of running into the white balloon.
+  belowArtwork: { marginTop: 76 },
   texts: { flex: 1, gap: 2 },
   title: { fontSize: 26, lineHeight: 31 },
   disc: {

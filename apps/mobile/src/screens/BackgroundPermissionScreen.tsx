@@ -32,6 +32,7 @@ export function BackgroundPermissionScreen({
     >
       <EmptyState
         illustration={<IconDisc icon={Smartphone} tone="danger" size={104} />}
+        hasDetails
         title={t('background.title')}
         body={t(`background.${route.params.purpose}`)}
       />

@@ -27,6 +27,7 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): React
       }
     >
       <EmptyState
+        hasDetails
         illustration={<IconDisc icon={TriangleAlert} tone="warning" size={104} />}
         title={t('crash.title')}
         body={t('crash.body')}

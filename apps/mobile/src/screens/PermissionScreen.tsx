@@ -59,6 +59,7 @@ export function PermissionScreen({ navigation, route }: ScreenProps<'Permission'
     >
       <EmptyState
         illustration={<IconDisc icon={MapPin} tone="danger" size={104} />}
+        hasDetails
         title={t('explanation.title')}
         body={t(`explanation.${intent.type}`)}
       />

@@ -4,7 +4,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ActionButton } from '../components/pilot/ActionButton';
 import { ShareCountdown, ShareCountdownSkeleton } from '../components/pilot/ShareCountdown';
@@ -23,7 +22,7 @@ import { useFeatures } from '../hooks';
 import { useAppNavigation } from '../navigation/routes';
 import { useLocationIntent } from '../navigation/useLocationIntent';
 import { radii, sizes } from '../theme';
-import { Button, EmptyState, IconDisc, Notice, Page, Skeleton } from '../ui';
+import { Button, EmptyState, IconDisc, Notice, Page, Skeleton, useScaledFrameHeight } from '../ui';
 
 const MIN_HEIGHT_FOR_LINK_CARD = 740;
 
@@ -49,7 +48,7 @@ function ActivePage({ share }: { share: ActiveShare }): ReactElement {
   const offersTextMessage = useSharingState(selectOffersTextMessage);
   // Without room, the card goes below the buttons, so that they need no scrolling.
   const hasRoomForLinkCard =
-    useSafeAreaFrame().height >= MIN_HEIGHT_FOR_LINK_CARD && !offersTextMessage;
+    useScaledFrameHeight() >= MIN_HEIGHT_FOR_LINK_CARD && !offersTextMessage;
   return (
     <Page
       title={t(isQueued ? 'queued.pageTitle' : 'link.title')}
@@ -86,12 +85,15 @@ function CreatingPage(): ReactElement {
   }
 
   return (
-    <Page title={t('creating.title')} onBack={() => navigation.goBack()}>
+    <Page
+      title={t('creating.title')}
+      onBack={() => navigation.goBack()}
+      footer={<Button variant="link" label={t('common:cancel')} onPress={cancelSharing} />}
+    >
       <ShareCountdownSkeleton />
       <Skeleton height={288} borderRadius={radii.xl} />
       <Skeleton height={sizes.control} borderRadius={radii.pill} />
       <Skeleton height={sizes.control} borderRadius={radii.pill} />
-      <Button variant="link" label={t('common:cancel')} onPress={cancelSharing} />
     </Page>
   );
 }

@@ -8,9 +8,13 @@ import {
 
 import { radii, shadows, spacing, useTheme } from '../theme';
 import { MapSheet } from './MapSheet';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './useFontScale';
 
 const MAX_SIDE_PANEL_WIDTH = 380;
 const MAX_SIDE_PANEL_FRACTION = 0.52;
+/** Text grows only until banner and sheet are as crowded as on a screen of this height. */
+const MIN_SCALED_FRAME_HEIGHT = 520;
+const MIN_FONT_SCALE_LIMIT = 1.2;
 
 interface MapPageProps {
   /** `padding` is the part of the map that the header, the notices and the sheet cover. */
@@ -23,6 +27,13 @@ interface MapPageProps {
   /** The sheet's content. */
   children: ReactNode;
   details?: ReactNode;
+}
+
+function getMaxFontScale(frameHeight: number): number {
+  return Math.min(
+    MAX_FONT_SCALE,
+    Math.max(MIN_FONT_SCALE_LIMIT, frameHeight / MIN_SCALED_FRAME_HEIGHT),
+  );
 }
 
 /** A full-bleed map with a header and a sheet; in landscape both form a panel on the left. */
@@ -56,51 +67,53 @@ export function MapPage({
   );
 
   return (
-    <View style={[styles.page, { backgroundColor: colors.fill }]}>
-      <View style={StyleSheet.absoluteFill}>{renderMap(padding)}</View>
-      <View pointerEvents="box-none" style={[styles.overlay, overlayInsets]}>
-        <View
-          pointerEvents="box-none"
-          onLayout={(event) => setNoticesHeight(event.nativeEvent.layout.height)}
-          style={styles.notices}
-        >
-          {notices}
-        </View>
-        <View pointerEvents="box-none" style={styles.controls}>
-          {controls}
-        </View>
-      </View>
-      {isLandscape ? (
-        <View
-          pointerEvents="box-none"
-          style={[
-            styles.panel,
-            { top: insets.top, bottom: insets.bottom, left: insets.left, width: panelWidth },
-          ]}
-        >
-          {header}
-          <View style={[styles.panelCard, { backgroundColor: colors.surface }]}>
-            <ScrollView contentContainerStyle={styles.panelContent}>
-              {children}
-              {details}
-            </ScrollView>
-          </View>
-        </View>
-      ) : (
-        <>
+    <MaxFontScaleContext value={getMaxFontScale(frame.height)}>
+      <View style={[styles.page, { backgroundColor: colors.fill }]}>
+        <View style={StyleSheet.absoluteFill}>{renderMap(padding)}</View>
+        <View pointerEvents="box-none" style={[styles.overlay, overlayInsets]}>
           <View
             pointerEvents="box-none"
-            onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-            style={[styles.header, { top: insets.top }]}
+            onLayout={(event) => setNoticesHeight(event.nativeEvent.layout.height)}
+            style={styles.notices}
+          >
+            {notices}
+          </View>
+          <View pointerEvents="box-none" style={styles.controls}>
+            {controls}
+          </View>
+        </View>
+        {isLandscape ? (
+          <View
+            pointerEvents="box-none"
+            style={[
+              styles.panel,
+              { top: insets.top, bottom: insets.bottom, left: insets.left, width: panelWidth },
+            ]}
           >
             {header}
+            <View style={[styles.panelCard, { backgroundColor: colors.surface }]}>
+              <ScrollView contentContainerStyle={styles.panelContent}>
+                {children}
+                {details}
+              </ScrollView>
+            </View>
           </View>
-          <MapSheet details={details} onCollapsedHeightChange={setSheetHeight}>
-            {children}
-          </MapSheet>
-        </>
-      )}
-    </View>
+        ) : (
+          <>
+            <View
+              pointerEvents="box-none"
+              onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+              style={[styles.header, { top: insets.top }]}
+            >
+              {header}
+            </View>
+            <MapSheet details={details} onCollapsedHeightChange={setSheetHeight}>
+              {children}
+            </MapSheet>
+          </>
+        )}
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

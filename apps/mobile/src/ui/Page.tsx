@@ -7,9 +7,12 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { sizes, spacing, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './useFontScale';
 
 /** On a lower screen, a pinned footer would leave no room for the content. */
 const MIN_PINNED_FOOTER_FRAME_HEIGHT = 500;
+/** Text grows only until its lines are as short as on a screen of this width. */
+const MIN_SCALED_FRAME_WIDTH = 195;
 
 interface PageProps {
   title?: string;
@@ -28,37 +31,46 @@ export function Page({ title, onBack, headerAction, footer, children }: PageProp
   const insets = useSafeAreaInsets();
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const bottomPadding = { paddingBottom: insets.bottom + spacing.lg };
-  const canPinFooter = useSafeAreaFrame().height >= MIN_PINNED_FOOTER_FRAME_HEIGHT;
+  const frame = useSafeAreaFrame();
+  const maxFontScale = Math.min(MAX_FONT_SCALE, frame.width / MIN_SCALED_FRAME_WIDTH);
+  const canPinFooter = frame.height >= MIN_PINNED_FOOTER_FRAME_HEIGHT;
   const isFooterPinned = footer !== undefined && canPinFooter;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.page, safeArea, { backgroundColor: colors.background }]}
-    >
-      <View style={[styles.column, styles.header]}>
-        {onBack && <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />}
-        <View style={styles.title}>
-          {title !== undefined && (
-            <Text variant={onBack ? 'title' : 'largeTitle'} role="heading">
-              {title}
-            </Text>
-          )}
-        </View>
-        {headerAction}
-      </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.content, !isFooterPinned && bottomPadding]}
+    <MaxFontScaleContext value={maxFontScale}>
+      {' '}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.page, safeArea, { backgroundColor: colors.background }]}
       >
-        {children}
-        {footer !== undefined && !isFooterPinned && <View style={styles.footer}>{footer}</View>}
-      </ScrollView>
-      {isFooterPinned && (
-        <View style={[styles.column, styles.footer, styles.pinnedFooter, bottomPadding]}>
-          {footer}
+        <View style={[styles.column, styles.header]}>
+          {onBack && <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />}
+          <View style={styles.title}>
+            {title !== undefined && (
+              <Text
+                variant={onBack ? 'title' : 'largeTitle'}
+                role="heading"
+                maxFontSizeMultiplier={1.3}
+              >
+                {title}
+              </Text>
+            )}
+          </View>
+          {headerAction}
         </View>
-      )}
-    </KeyboardAvoidingView>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content, !isFooterPinned && bottomPadding]}
+        >
+          {children}
+          {footer !== undefined && !isFooterPinned && <View style={styles.footer}>{footer}</View>}
+        </ScrollView>
+        {isFooterPinned && (
+          <View style={[styles.column, styles.footer, styles.pinnedFooter, bottomPadding]}>
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </MaxFontScaleContext>
   );
 }
 

@@ -33,5 +33,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.lg,
   },
 });

@@ -25,4 +25,4 @@ export * from './Text';
 export * from './Tile';
 export * from './Touchable';
 export * from './TextField';
-export { useFontScale } from './useFontScale';
+export { useFontScale, useScaledFrameHeight } from './useFontScale';

@@ -49,7 +49,7 @@ export const de: CoreTranslations = {
   balloon: {
     flying: 'In der Luft',
     landed: 'Gelandet',
-    battery: 'Akku {{percent}}\u00A0%',
+    battery: 'Akku\u00A0{{percent}}\u00A0%',
     lastSeenMoving: 'Zuletzt vor {{age}} gesehen, mit {{speed}} Richtung {{direction}}',
   },
   readout: {

@@ -47,7 +47,7 @@ export const en = {
   balloon: {
     flying: 'Flying',
     landed: 'Landed',
-    battery: 'Battery {{percent}}%',
+    battery: 'Battery\u00A0{{percent}}%',
     lastSeenMoving: 'Last seen {{age}} ago, moving {{direction}} at {{speed}}',
   },
   readout: {

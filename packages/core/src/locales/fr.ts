@@ -49,7 +49,7 @@ export const fr: CoreTranslations = {
   balloon: {
     flying: 'En vol',
     landed: 'Atterri',
-    battery: 'Batterie {{percent}}\u00A0%',
+    battery: 'Batterie\u00A0{{percent}}\u00A0%',
     lastSeenMoving: 'Vu pour la dernière fois il y a {{age}}, cap {{direction}} à {{speed}}',
   },
   readout: {

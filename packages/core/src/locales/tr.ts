@@ -49,7 +49,7 @@ export const tr: CoreTranslations = {
   balloon: {
     flying: 'Uçuyor',
     landed: 'İndi',
-    battery: 'Pil %{{percent}}',
+    battery: 'Pil\u00A0%{{percent}}',
     lastSeenMoving: 'En son {{age}} önce, {{speed}} hızla {{direction}} yönünde giderken görüldü',
   },
   readout: {

@@ -4,7 +4,6 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Scan from 'lucide-react-native/icons/scan';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { selectSessionFor } from '../../features/guidance';
@@ -19,7 +18,7 @@ import {
   type BalloonOverlay,
 } from '../../hooks';
 import { useLocationIntent } from '../../navigation/useLocationIntent';
-import { Button, IconButton, MapHeader, MapPage, Text, useFontScale } from '../../ui';
+import { Button, IconButton, MapHeader, MapPage, Text, useScaledFrameHeight } from '../../ui';
 import { HandOffSheet } from '../HandOffSheet';
 import type { CameraTarget } from '../map/camera';
 import { FlightMap } from '../map/FlightMap';
@@ -73,7 +72,7 @@ export function BalloonMap({ share, onBack }: BalloonMapProps): ReactElement {
   const { isFollowing, suspendFollowing, resumeFollowing } = useCameraFollow();
   const runLocationIntent = useLocationIntent();
   const camera = getOverviewCamera(overlay, ownPosition);
-  const isCompact = useSafeAreaFrame().height / useFontScale() < MIN_FULL_SHEET_FRAME_HEIGHT;
+  const isCompact = useScaledFrameHeight() < MIN_FULL_SHEET_FRAME_HEIGHT;
   const tiles = fix ? <BalloonTiles fix={fix} ownPosition={ownPosition} /> : undefined;
 
   async function goToBalloon(target: LatLon): Promise<void> {

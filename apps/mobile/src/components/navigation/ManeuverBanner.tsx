@@ -29,7 +29,7 @@ const MIN_SHOWN_DISTANCE_M = 10;
 
 function Title({ children }: { children: string }): ReactElement {
   return (
-    <Text variant="title" color="onInk">
+    <Text variant="title" color="onInk" maxFontSizeMultiplier={1.3}>
       {children}
     </Text>
   );

@@ -11,12 +11,12 @@ import { useStore } from 'zustand';
 
 import { isActive, type NavSession } from '../../features/guidance';
 import { useFeatures } from '../../hooks';
-import { spacing } from '../../theme';
-import { IconButton, useFontScale } from '../../ui';
+import { sizes, spacing } from '../../theme';
+import { IconButton, useScaledFrameHeight } from '../../ui';
 import type { CameraMode } from './NavigationMap';
 
 /** Window height over font scale. Below it, banner and sheet leave no room for a column. */
-const MIN_COLUMN_HEIGHT = 520;
+const MIN_COLUMN_HEIGHT = 500;
 
 interface NavigationControlsProps {
   session: NavSession;
@@ -34,10 +34,10 @@ export function NavigationControls({
   const isVoiceOn = useStore(settings.store, (state) => state.voice);
   const isRunning = isActive(session);
   const frame = useSafeAreaFrame();
-  const fontScale = useFontScale();
-  const isRow = frame.height > frame.width && frame.height / fontScale < MIN_COLUMN_HEIGHT;
+  const scaledHeight = useScaledFrameHeight();
+  const isGrid = frame.height > frame.width && scaledHeight < MIN_COLUMN_HEIGHT;
   return (
-    <View pointerEvents="box-none" style={[styles.controls, isRow && styles.row]}>
+    <View pointerEvents="box-none" style={[styles.controls, isGrid && styles.grid]}>
       {cameraMode !== 'follow' && (
         <IconButton
           variant="floating"
@@ -76,5 +76,12 @@ export function NavigationControls({
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.md },
-  row: { flexDirection: 'row' },
+  // Two abreast stay clear of the vehicle in the middle of the screen.
+  grid: {
+    width: 2 * sizes.control + spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
 });

@@ -53,6 +53,8 @@ export function NavigationMap({
   const ownLocation = useOwnLocation();
   // The destination outlasts a share that has ended or was removed from the recent list.
   const overlay = useBalloonOverlay(share ?? createReceivedShare(shareId, session.startedAtMs));
+  const isWalking = isActive(session) && guidance !== null && isPastRoute(guidance.deviation);
+  const needsRoomForControls = cameraMode === 'overview' || isWalking;
   return (
     <FlightMap
       {...overlay}
@@ -67,13 +69,11 @@ export function NavigationMap({
           point: guidance.progress.point,
         }
       }
-      isOnFoot={
-        session.status === 'arrived' || (guidance !== null && isPastRoute(guidance.deviation))
-      }
+      isOnFoot={session.status === 'arrived' || isWalking}
       blockedPoints={session.blockedPoints}
       camera={getCamera(session, cameraMode)}
       padding={
-        cameraMode === 'overview' ? { ...padding, right: padding.right + sizes.control } : padding
+        needsRoomForControls ? { ...padding, right: padding.right + sizes.control } : padding
       }
       onUserPan={onUserPan}
     />

@@ -9,7 +9,6 @@ import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import {
   isBalloonLive,
@@ -20,7 +19,7 @@ import {
 } from '../../features/guidance';
 import { useFormatter, useTimeSelector } from '../../hooks';
 import { sizes, spacing } from '../../theme';
-import { Notice } from '../../ui';
+import { Notice, useScaledFrameHeight } from '../../ui';
 import { LocationNotice } from '../LocationNotice';
 
 /** In a shorter window, the column of floating buttons reaches up to the notices. */
@@ -86,7 +85,7 @@ function ConditionNotice({ session }: { session: NavSession }): ReactElement | n
 
 export function NavigationNotices({ session }: { session: NavSession }): ReactElement {
   const { t } = useTranslation('guidance');
-  const isShortWindow = useSafeAreaFrame().height < MIN_FULL_WIDTH_HEIGHT;
+  const isShortWindow = useScaledFrameHeight() < MIN_FULL_WIDTH_HEIGHT;
   const eventNotice = session.notice && EVENT_NOTICES[session.notice.kind];
   return (
     <View pointerEvents="box-none" style={[styles.notices, isShortWindow && styles.besideControls]}>

@@ -36,8 +36,8 @@ function getPointAhead({ origin, courseDeg, speedMs }: DriftEstimate): LatLon {
 function getZoom(drift: DriftEstimate | null, width: number): number {
   if (!drift) return MAX_ZOOM;
   const zoom = MIN_ZOOM + Math.log2(MIN_ZOOM_SPEED_MS / drift.speedMs);
-  const narrowScreenOffset = Math.min(0, Math.log2(width / REFERENCE_WIDTH));
-  return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom) + narrowScreenOffset);
+  const widthOffset = Math.log2(width / REFERENCE_WIDTH);
+  return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom) + widthOffset);
 }
 
 export function PilotMap({ share, padding, cameraFollow }: PilotMapProps): ReactElement {

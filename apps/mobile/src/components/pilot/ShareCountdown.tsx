@@ -32,7 +32,14 @@ export function ShareCountdown({ share }: { share: ActiveShare }): ReactElement 
           <Label color="onInkSecondary">{t('countdown.endsIn')}</Label>
           <Badge {...status} />
         </View>
-        <Text role="timer" variant="countdown" color="onInk" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          role="timer"
+          variant="countdown"
+          color="onInk"
+          maxFontSizeMultiplier={1.1}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {countdown}
         </Text>
       </View>

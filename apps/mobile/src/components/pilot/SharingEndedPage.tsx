@@ -30,7 +30,6 @@ export function SharingEndedPage(): ReactElement {
       onBack={() => navigation.popToTop()}
       footer={
         <>
-          <DeletionNotice />
           {hasFlight && (
             <Text variant="caption" color="textSecondary" isCentered>
               {t('ended.replacesFlight')}
@@ -53,6 +52,7 @@ export function SharingEndedPage(): ReactElement {
         title={t(`ended.${cause}`)}
         body={t(`ended.${cause}Body`)}
       />
+      <DeletionNotice />
     </Page>
   );
 }
