@@ -71,6 +71,7 @@ export function SettingsPreferences(): ReactElement {
           subtitle={t('voice.description')}
           trailing={
             <Switch
+              accessible
               aria-label={t('voice.title')}
               hitSlop={spacing.md}
               thumbColor={dayTheme.colors.surface}
