@@ -72,6 +72,7 @@ export function SettingsPreferences(): ReactElement {
           trailing={
             <Switch
               accessible
+              accessible
               aria-label={t('voice.title')}
               hitSlop={spacing.md}
               thumbColor={dayTheme.colors.surface}
