@@ -21,7 +21,7 @@ export interface SampleArea {
 }
 
 const HESSE_LANDING_FIELD = { lat: 50.94315, lon: 9.59571 };
-const FRANCE_LANDING_FIELD = { lat: 45.8246, lon: 2.48129 };
+const FRANCE_LANDING_FIELD = { lat: 45.8237, lon: 2.48129 };
 
 export const SAMPLE_AREAS: Record<'hesse' | 'france', SampleArea> = {
   hesse: {
