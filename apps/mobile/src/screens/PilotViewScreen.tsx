@@ -31,12 +31,9 @@ export function PilotViewScreen(): ReactElement {
 
 function PilotView({ share }: { share: ActiveShare }): ReactElement {
   const { t } = useTranslation('pilot');
-  const { sharing } = useFeatures();
   const navigation = useAppNavigation();
   const cameraFollow = useCameraFollow();
   const offersTextMessage = useSharingState(selectOffersTextMessage);
-  // The two buttons stack when a large font leaves no room for their words.
-  const actionStyle = [styles.action, { flexBasis: MIN_ACTION_WIDTH * useFontScale() }];
   useKeepScreenAwake();
 
   return (
@@ -64,22 +61,32 @@ function PilotView({ share }: { share: ActiveShare }): ReactElement {
     >
       <PilotReadouts />
       {offersTextMessage && <TextMessageButton variant="primary" />}
-      <View style={styles.actions}>
-        <Button
-          variant={share.isLanded ? 'secondary' : 'contrast'}
-          icon={share.isLanded ? Undo : Flag}
-          label={t(share.isLanded ? 'landing.undo' : 'landing.mark')}
-          onPress={() => sharing.setLanded(!share.isLanded)}
-          style={actionStyle}
-        />
-        <StopSharingButton variant="danger" style={actionStyle} />
-      </View>
+      <PilotActions share={share} />
       {!offersTextMessage && (
         <Text variant="caption" color="textSecondary" isCentered>
           {t('backupInstrument')}
         </Text>
       )}
     </MapPage>
+  );
+}
+
+function PilotActions({ share }: { share: ActiveShare }): ReactElement {
+  const { t } = useTranslation('pilot');
+  const { sharing } = useFeatures();
+  // The two buttons stack when a large font leaves no room for their words.
+  const actionStyle = [styles.action, { flexBasis: MIN_ACTION_WIDTH * useFontScale() }];
+  return (
+    <View style={styles.actions}>
+      <Button
+        variant={share.isLanded ? 'secondary' : 'contrast'}
+        icon={share.isLanded ? Undo : Flag}
+        label={t(share.isLanded ? 'landing.undo' : 'landing.mark')}
+        onPress={() => sharing.setLanded(!share.isLanded)}
+        style={actionStyle}
+      />
+      <StopSharingButton variant="danger" style={actionStyle} />
+    </View>
   );
 }
 
