@@ -72,7 +72,6 @@ export function SettingsPreferences(): ReactElement {
           trailing={
             <Switch
               accessible
-              accessible
               aria-label={t('voice.title')}
               hitSlop={spacing.md}
               thumbColor={dayTheme.colors.surface}
