@@ -68,6 +68,17 @@ describe('a search that exceeds ROUTE_TIMEOUT_MS', () => {
   });
 });
 
+describe('a request that has waited for half of ROUTE_TIMEOUT_MS', () => {
+  it('answers 503 without starting its search', async ({ startRelay }) => {
+    const relay = await startRelay({ ROUTE_TIMEOUT_MS: '6000' }, WORKER_URL);
+    const responses = await Promise.all([1, 2].map(() => relay.postRoute(STALLING_REQUEST)));
+    expect(responses.map(({ body }) => body)).toContainEqual({
+      code: 'service_unavailable',
+      message: 'No route worker was free within 3000 ms',
+    });
+  });
+});
+
 describe('a search that throws', () => {
   it("answers 500 without the error's message", async ({ startRelay }) => {
     const relay = await startRelay({}, WORKER_URL);

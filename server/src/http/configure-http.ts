@@ -20,9 +20,8 @@ export function configureHttp(app: NestExpressApplication, config: Config): void
   app.disable('x-powered-by');
 
   app.use(setCommonHeaders);
-  // Uploads and polls are nearly all of the traffic. They are small JSON, and skip these two.
-  app.use(['/s', '/assets'], createViewerHeaders(config));
-  app.use(['/s', '/assets', '/route'], compression());
+  // Only the viewer needs these. Uploads and polls are small, and routes come compressed.
+  app.use(['/s', '/assets'], createViewerHeaders(config), compression());
   // Any origin may call the API: it has no cookies, so a page gains nothing from its visitor.
   app.enableCors({ maxAge: PREFLIGHT_MAX_AGE_S, exposedHeaders: ['Retry-After', 'Content-Range'] });
   app.use(createRateLimits(config));

@@ -1,6 +1,8 @@
+import { gzipSync } from 'node:zlib';
 import {
   type RegionPackage,
   RegionPackageError,
+  type Route,
   type RouteRequest,
   RoutingError,
 } from '@downwind/routing';
@@ -23,6 +25,11 @@ const CORRUPT_PACKAGE: RouteOutcome = {
   message: 'The road data for this area is damaged',
 };
 
+function compressRoute(route: Route): Uint8Array {
+  // zlib returns a view of a 16 KB buffer, all of which a message between threads would copy.
+  return new Uint8Array(gzipSync(JSON.stringify(route)));
+}
+
 /** Tries each package that contains both ends. If none has a route, the first failure counts. */
 export function findRoute(regionPackages: RegionPackage[], request: RouteRequest): RouteTaskResult {
   const packageErrors: string[] = [];
@@ -33,8 +40,8 @@ export function findRoute(regionPackages: RegionPackage[], request: RouteRequest
     try {
       if (!regionPackage.containsPoint(request.from)) continue;
       if (!regionPackage.containsPoint(request.to)) continue;
-      const routeJson = JSON.stringify(regionPackage.findRoute(request));
-      return { outcome: { kind: 'route', routeJson }, packageErrors };
+      const gzippedJson = compressRoute(regionPackage.findRoute(request));
+      return { outcome: { kind: 'route', gzippedJson }, packageErrors };
     } catch (error) {
       if (error instanceof RoutingError) {
         firstFailure ??= { kind: 'error', code: error.code, message: error.message };

@@ -8,8 +8,8 @@ export interface RouteWorkerData {
 }
 
 export type RouteOutcome =
-  /** Serialized in the worker, so that a long geometry costs the relay's thread only a copy. */
-  | { kind: 'route'; routeJson: string }
+  /** Serialized and compressed in the worker, so that the relay's thread only sends it. */
+  | { kind: 'route'; gzippedJson: Uint8Array }
   | { kind: 'error'; code: RoutingErrorCode | 'service_unavailable'; message: string };
 
 export interface RouteTaskResult {

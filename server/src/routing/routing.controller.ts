@@ -1,6 +1,8 @@
+import { gunzipSync } from 'node:zlib';
 import { type RouteRequest, ROUTING_ERROR_CODES } from '@downwind/routing';
-import { Body, Controller, Header, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { Body, Controller, HttpCode, HttpStatus, Post, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import type { Response } from 'express';
 import { ApiErrorResponses } from '../common/api-error.js';
 import { routeRequestSchema, routeSchema } from './routing.dto.js';
 import { RoutingService } from './routing.service.js';
@@ -11,10 +13,18 @@ export class RoutingController {
 
   @Post()
   @HttpCode(HttpStatus.OK)
-  @Header('Content-Type', 'application/json')
   @ApiOkResponse({ description: 'The best route for the profile.', standardSchema: routeSchema })
   @ApiErrorResponses('invalid_request', ...ROUTING_ERROR_CODES)
-  getRoute(@Body({ schema: routeRequestSchema }) request: RouteRequest): Promise<string> {
-    return this.routingService.getRouteJson(request);
+  async getRoute(
+    @Body({ schema: routeRequestSchema }) request: RouteRequest,
+    @Res() response: Response,
+  ): Promise<void> {
+    const gzippedJson = await this.routingService.getGzippedRoute(request);
+    response.type('json').vary('Accept-Encoding');
+    if (response.req.acceptsEncodings('gzip')) {
+      response.set('Content-Encoding', 'gzip').send(gzippedJson);
+    } else {
+      response.send(gunzipSync(gzippedJson));
+    }
   }
 }

@@ -1,5 +1,7 @@
 /* global BroadcastChannel */
 
+const { gzipSync } = require('node:zlib');
+
 const stallChannel = new BroadcastChannel('routeStalled');
 stallChannel.unref();
 
@@ -10,5 +12,5 @@ module.exports = function runRouteTask({ profile, to }) {
     stallChannel.postMessage('stalled');
     Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
   }
-  return { outcome: { kind: 'route', routeJson: '{}' }, packageErrors: [] };
+  return { outcome: { kind: 'route', gzippedJson: gzipSync('{}') }, packageErrors: [] };
 };
