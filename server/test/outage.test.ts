@@ -40,6 +40,28 @@ describe.for(['disconnect', 'stall'] as const)('when database connections %s', (
   });
 });
 
+describe('a connection that never answers again', () => {
+  it('is replaced', async ({ setup: { proxy, relay } }) => {
+    relay.stopSweeper();
+    proxy.stallOpenConnections();
+    await relay.http.get('/health').expect(503);
+    await waitUntilHealthy(relay);
+    proxy.restore();
+  });
+});
+
+describe('an upload that is blocked by a lock', () => {
+  it('is not stored after it has answered 503', async ({ relay, database }) => {
+    const share = await relay.createShare();
+    const transaction = await database.beginTransaction('LOCK fixes');
+    await relay.postFix(share).expect(503);
+    await transaction.commit();
+    // This lock is granted only after every statement that waited for the first one has ended.
+    await database.query('DO $$ BEGIN LOCK fixes; END $$');
+    expect(await database.countRows('fixes')).toBe(0);
+  });
+});
+
 describe('during an outage', () => {
   it('viewers do not get ended', async ({ setup: { proxy, relay, share } }) => {
     const viewer = await relay.watchShare(share);

@@ -118,7 +118,7 @@ describe('the log', () => {
     await server.stop('SIGTERM');
 
     const output = server.getOutput();
-    expect(output).toContain('Database query failed: QueryFailedError 22P02');
+    expect(output).toContain('Database query failed: DatabaseError 22P02');
     for (const secret of [lat, lon, share.id, share.writeToken, CLIENT_ADDRESS, '127.0.0.1']) {
       expect(output).not.toContain(String(secret));
     }

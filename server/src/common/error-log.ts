@@ -26,7 +26,7 @@ function getStackFrames(error: Error): string | undefined {
  * An outage fails every request, so an identical entry is written at most once in 10 s.
  */
 export function logError(summary: string, error: unknown): void {
-  const errorType = error instanceof Error ? error.name : typeof error;
+  const errorType = error instanceof Error ? error.constructor.name : typeof error;
   const message = `${summary}: ${[errorType, getErrorCode(error)].join(' ').trim()}`;
   const time = performance.now();
   if (time - (lastLogTimeByMessage.get(message) ?? -Infinity) < REPEAT_INTERVAL_MS) return;

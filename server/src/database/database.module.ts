@@ -1,12 +1,13 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { Pool } from 'pg';
+import { DataSource } from 'typeorm';
+import type { PostgresDriver } from 'typeorm/driver/postgres/PostgresDriver.js';
 import { logError } from '../common/error-log.js';
 import { CONFIG, type Config } from '../config/config.js';
-import { POOL_OPTIONS } from './pool-options.js';
+import { closeStalledConnections, POOL_OPTIONS } from './pool.js';
 
-/** TypeORM returns a connection to the pool after a query timeout. This retires a stalled one. */
-const CONNECTION_LIFETIME_S = 60;
-
+/** Provides TypeORM's `DataSource`, and the `Pool` that it runs on. */
 @Module({
   imports: [
     TypeOrmModule.forRootAsync({
@@ -15,10 +16,22 @@ const CONNECTION_LIFETIME_S = 60;
         type: 'postgres',
         url: config.DATABASE_URL,
         autoLoadEntities: true,
-        extra: { ...POOL_OPTIONS, maxLifetimeSeconds: CONNECTION_LIFETIME_S },
+        extra: POOL_OPTIONS,
         poolErrorHandler: (error: unknown) => logError('Idle database connection failed', error),
       }),
     }),
   ],
+  providers: [
+    {
+      provide: Pool,
+      inject: [DataSource],
+      useFactory: ({ driver }: DataSource) => {
+        const pool: Pool = (driver as PostgresDriver).master;
+        closeStalledConnections(pool);
+        return pool;
+      },
+    },
+  ],
+  exports: [Pool],
 })
 export class DatabaseModule {}

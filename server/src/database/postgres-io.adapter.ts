@@ -5,7 +5,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import type { Server, ServerOptions } from 'socket.io';
 import { logError } from '../common/error-log.js';
-import { POOL_OPTIONS } from './pool-options.js';
+import { POOL_OPTIONS, QUERY_TIMEOUT_MS } from './pool.js';
 
 const POOL_SIZE = 4;
 const POOL_END_TIMEOUT_MS = 2_000;
@@ -20,7 +20,12 @@ function logAdapterError(error: unknown): void {
  * the pool's clients.
  */
 function createAdapterPool(databaseUrl: string): pg.Pool {
-  const pool = new pg.Pool({ ...POOL_OPTIONS, connectionString: databaseUrl, max: POOL_SIZE });
+  const pool = new pg.Pool({
+    ...POOL_OPTIONS,
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
   const checkedOutClients = new WeakSet<pg.PoolClient>();
   pool.on('error', logAdapterError);
   pool.on('acquire', (client) => checkedOutClients.add(client));

@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { logError } from '../common/error-log.js';
-import { SharesGateway } from './shares.gateway.js';
 import { SharesService } from './shares.service.js';
 
 export const SWEEP_INTERVAL_NAME = 'sweepShares';
@@ -13,17 +12,14 @@ const SWEEP_INTERVAL_MS = 1_000;
 export class ShareSweeper {
   private isSweeping = false;
 
-  constructor(
-    private readonly sharesService: SharesService,
-    private readonly gateway: SharesGateway,
-  ) {}
+  constructor(private readonly sharesService: SharesService) {}
 
   @Interval(SWEEP_INTERVAL_NAME, SWEEP_INTERVAL_MS)
   async sweepShares(): Promise<void> {
     if (this.isSweeping) return;
     this.isSweeping = true;
     try {
-      await this.sharesService.sweepShares(this.gateway.getWatchedShareIds());
+      await this.sharesService.sweepShares();
     } catch (error) {
       logError('Expiry sweep failed', error);
     } finally {

@@ -38,6 +38,7 @@ export class SharesGateway implements OnGatewayInit, BeforeApplicationShutdown {
 
   afterInit(): void {
     this.server.on('connection', (socket) => this.listenToViewer(socket));
+    this.watchRooms();
 
     const { savedFixes } = this.sharesService;
     // A cluster-wide broadcast would cost one NOTIFY per fix, and hold back this instance's viewers
@@ -54,11 +55,17 @@ export class SharesGateway implements OnGatewayInit, BeforeApplicationShutdown {
     this.shutdown.next();
   }
 
-  /** Shares that have a viewer on this instance. */
-  getWatchedShareIds(): string[] {
-    return [...this.server.sockets.adapter.rooms.keys()]
-      .filter((room) => room.startsWith(ROOM_PREFIX))
-      .map((room) => room.slice(ROOM_PREFIX.length));
+  /** A room exists from its first viewer's join until its last viewer leaves. */
+  private watchRooms(): void {
+    const { adapter } = this.server.sockets;
+    adapter.on('create-room', (room: string) => {
+      if (room.startsWith(ROOM_PREFIX))
+        this.sharesService.watchShare(room.slice(ROOM_PREFIX.length));
+    });
+    adapter.on('delete-room', (room: string) => {
+      if (room.startsWith(ROOM_PREFIX))
+        this.sharesService.unwatchShare(room.slice(ROOM_PREFIX.length));
+    });
   }
 
   /** Plain listeners: the RxJS pipelines of `@SubscribeMessage` nearly double a socket's memory. */

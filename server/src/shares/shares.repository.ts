@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { Pool } from 'pg';
 import { DataSource, LessThanOrEqual } from 'typeorm';
 import { getErrorCode } from '../common/error-log.js';
 import { throwUnavailable } from '../database/throw-unavailable.js';
@@ -31,10 +32,15 @@ const WRITE_RESULT_QUERY = `
 /**
  * Each operation is one statement: it is atomic, takes one round trip, and cannot leave a
  * transaction open on a pooled connection when it times out. An expired share counts as absent.
+ * The two statements that run for every poll and upload are prepared once per connection. TypeORM
+ * cannot name a statement, so they use its pool directly.
  */
 @Injectable()
 export class SharesRepository {
-  constructor(private readonly dataSource: DataSource) {}
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly pool: Pool,
+  ) {}
 
   /** Returns false if the ID is reserved by a live or recently ended share. */
   async insertShare(share: ShareEntity, reservedUntil: Date): Promise<boolean> {
@@ -52,12 +58,15 @@ export class SharesRepository {
 
   async findShare(idHash: string, now: Date): Promise<StoredShare | null> {
     type Row = { expiresAt: Date } & (StoredFix | { recordedAt: null });
-    const rows = await this.query<Row>(
-      `SELECT expires_at AS "expiresAt", recorded_at AS "recordedAt", measurements
+    const { rows } = await this.pool
+      .query<Row>({
+        name: 'find_share',
+        text: `SELECT expires_at AS "expiresAt", recorded_at AS "recordedAt", measurements
        FROM shares LEFT JOIN fixes ON share_id_hash = id_hash
        WHERE id_hash = $1 AND expires_at > $2`,
-      [idHash, now],
-    );
+        values: [idHash, now],
+      })
+      .catch(throwUnavailable);
     const row = rows.at(0);
     return row ? { expiresAt: row.expiresAt, fix: row.recordedAt === null ? null : row } : null;
   }
@@ -65,8 +74,9 @@ export class SharesRepository {
   /** Stores the fix unless a newer one is stored. Returns null if the share is absent. */
   async saveFix(share: ShareCredentials, fix: StoredFix, now: Date): Promise<WriteResult | null> {
     try {
-      const rows = await this.dataSource.query<WriteResult[]>(
-        `WITH share AS (${LIVE_SHARE_QUERY}), written AS (
+      const { rows } = await this.pool.query<WriteResult>({
+        name: 'save_fix',
+        text: `WITH share AS (${LIVE_SHARE_QUERY}), written AS (
            INSERT INTO fixes (share_id_hash, recorded_at, measurements)
            SELECT id_hash, $4, $5 FROM share WHERE is_authorized
            ON CONFLICT (share_id_hash) DO UPDATE
@@ -74,8 +84,8 @@ export class SharesRepository {
            WHERE fixes.recorded_at <= excluded.recorded_at
            RETURNING 1
          ) ${WRITE_RESULT_QUERY}`,
-        [share.idHash, share.writeTokenHash, now, fix.recordedAt, fix.measurements],
-      );
+        values: [share.idHash, share.writeTokenHash, now, fix.recordedAt, fix.measurements],
+      });
       return rows.at(0) ?? null;
     } catch (error) {
       // The share was deleted while this statement ran.
@@ -111,15 +121,13 @@ export class SharesRepository {
     }
   }
 
-  /** The indices of the hashes that belong to no share. */
-  async findAbsentIndices(idHashes: string[]): Promise<number[]> {
-    const rows = await this.query<{ index: number }>(
-      `SELECT ordinality::integer - 1 AS index
-       FROM unnest($1::text[]) WITH ORDINALITY AS candidate (id_hash)
-       WHERE NOT EXISTS (SELECT FROM shares WHERE shares.id_hash = candidate.id_hash)`,
+  /** Those of `idHashes` that belong to no share. */
+  async findAbsentHashes(idHashes: string[]): Promise<string[]> {
+    const rows = await this.query<{ idHash: string }>(
+      'SELECT unnest($1::text[]) AS "idHash" EXCEPT SELECT id_hash FROM shares',
       [idHashes],
     );
-    return rows.map((row) => row.index);
+    return rows.map((row) => row.idHash);
   }
 
   private query<Row>(sql: string, parameters: unknown[]): Promise<Row[]> {

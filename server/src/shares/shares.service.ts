@@ -16,8 +16,6 @@ const HOUR_MS = 3_600_000;
 const SHARE_LIFETIME_MS = 4 * HOUR_MS;
 const MAX_FIX_AGE_MS = 4 * HOUR_MS;
 const ID_RESERVATION_MS = 7 * 24 * HOUR_MS;
-/** Hashing thousands of IDs at once would hold up fixes for milliseconds. */
-const SWEEP_CHUNK_SIZE = 250;
 
 @Injectable()
 export class SharesService {
@@ -25,6 +23,8 @@ export class SharesService {
   readonly savedFixes = new Subject<PositionFix>();
   /** Shares that this instance deleted, or found to be gone. */
   readonly endedShareIds = new Subject<string>();
+  /** Shares that have a viewer on this instance, by the hash under which they are stored. */
+  private readonly watchedIdsByHash = new Map<string, string>();
 
   constructor(
     private readonly repository: SharesRepository,
@@ -91,16 +91,24 @@ export class SharesService {
     this.endedShareIds.next(id);
   }
 
+  watchShare(id: string): void {
+    this.watchedIdsByHash.set(hashSecret(id), id);
+  }
+
+  unwatchShare(id: string): void {
+    this.watchedIdsByHash.delete(hashSecret(id));
+  }
+
   /**
-   * Deletes expired shares, then reports those of `watchedIds` that are gone. This reads the
+   * Deletes expired shares, then reports the watched shares that are gone. This reads the
    * database instead of relying on a message from the deleting instance, which can be lost.
    */
-  async sweepShares(watchedIds: string[]): Promise<void> {
+  async sweepShares(): Promise<void> {
     await this.repository.deleteExpired(this.clock.now());
-    for (let startIndex = 0; startIndex < watchedIds.length; startIndex += SWEEP_CHUNK_SIZE) {
-      const ids = watchedIds.slice(startIndex, startIndex + SWEEP_CHUNK_SIZE);
-      const endedIndices = await this.repository.findAbsentIndices(ids.map(hashSecret));
-      for (const index of endedIndices) this.endedShareIds.next(ids[index]);
+    const endedHashes = await this.repository.findAbsentHashes([...this.watchedIdsByHash.keys()]);
+    for (const idHash of endedHashes) {
+      const id = this.watchedIdsByHash.get(idHash);
+      if (id) this.endedShareIds.next(id);
     }
   }
 }

@@ -41,6 +41,10 @@ export async function startDatabaseProxy(databaseUrl: string) {
       state = 'stalled';
       for (const socket of sockets) socket.pause();
     },
+    /** Open connections stay silent for good, as after a failover. New ones are forwarded. */
+    stallOpenConnections() {
+      for (const socket of sockets) socket.pause();
+    },
     restore() {
       state = 'forwarding';
       for (const socket of sockets) socket.resume();
