@@ -37,12 +37,15 @@ const boundarySchema = z.union([
 
 /** Reads a GeoJSON polygon or multipolygon, bare or in a feature or a feature collection. */
 export function readBoundary(path: string): Polygon[] {
-  const text = readFileSync(path, 'utf8');
+  const text = new TextDecoder().decode(readFileSync(path));
   try {
     return boundarySchema.parse(JSON.parse(text));
   } catch (error) {
-    const message = `${path}: Not a GeoJSON Polygon or MultiPolygon with closed [lon, lat] rings`;
-    throw new BuildError(message, { cause: error });
+    const reason =
+      error instanceof SyntaxError
+        ? `Invalid JSON: ${error.message.replace(/\s+/g, ' ')}`
+        : 'Not a GeoJSON Polygon or MultiPolygon with closed rings of numeric [lon, lat] pairs';
+    throw new BuildError(`${path}: ${reason}`, { cause: error });
   }
 }
 

@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 import { describe, expect, it } from 'vitest';
 
+import { readBoundary } from '../src/boundary.js';
 import { buildRegion, encodeOsmBlocks, encodeOsmPbf } from '../src/index.js';
 import {
   buildPackageBytes,
@@ -118,6 +119,13 @@ describe('the boundary', () => {
     expect(() => buildPackageBytes(roadData, { type: 'Point', coordinates: [8, 50] })).toThrow(
       'area.json: Not a GeoJSON Polygon or MultiPolygon',
     );
+  });
+
+  it('must be valid JSON', () => {
+    runInTemporaryDirectory((directory) => {
+      const path = writeTemporaryFile(directory, 'area.json', '{"type": "Polygon",}');
+      expect(() => readBoundary(path)).toThrow('area.json: Invalid JSON');
+    });
   });
 });
 
