@@ -35,7 +35,7 @@ export interface Features {
  * Builds the app's logic and restores its state. It needs no mounted component, because the
  * system can start the process for the background location task alone.
  */
-export function createFeatures(services: Services): Features {
+export function createFeatures(services: Omit<Services, 'mapRenderer'>): Features {
   const { apiUrl, fetch, clock, device, locationProvider, logError } = services;
   const i18n = createI18n(device);
   const relay = createRelayClient({ baseUrl: apiUrl, fetch, clock });

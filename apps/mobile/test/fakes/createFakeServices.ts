@@ -1,41 +1,12 @@
 import type { Device } from '../../src/services/Device';
-import type { Services } from '../../src/services/Services';
-import { FakeClock } from './FakeClock';
+import { createHeadlessServices } from './createHeadlessServices';
 import { FakeDevice } from './FakeDevice';
-import { FakeLinkHandler } from './FakeLinkHandler';
-import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeMapRenderer } from './FakeMapRenderer';
-import { FakeClipboard, FakeShareSheet, FakeSpeechOutput } from './FakeOutputs';
-import { FakeRegionStorage } from './FakeRegionStorage';
-import { FakeRelay } from './FakeRelay';
-import { FakeAppendOnlyFile, FakeKeyValueStorage } from './FakeStorage';
 
-export const API_URL = 'https://downwind.example';
+export { API_URL } from './createHeadlessServices';
 
-export function createFakeServices(operatingSystem: Device['operatingSystem'] = 'ios') {
-  const clock = new FakeClock();
-  const fakeRelay = new FakeRelay(clock);
-  const loggedErrors: unknown[] = [];
-  const services = {
-    apiUrl: API_URL,
-    appVersion: '1.0.0',
-    clock,
-    fetch: fakeRelay.fetch,
-    createShareSocket: fakeRelay.createShareSocket,
-    locationProvider: new FakeLocationProvider(clock),
-    speechOutput: new FakeSpeechOutput(),
-    storage: new FakeKeyValueStorage(),
-    secureStorage: new FakeKeyValueStorage(),
-    flightPathFile: new FakeAppendOnlyFile(),
-    regionStorage: new FakeRegionStorage(),
-    linkHandler: new FakeLinkHandler(),
-    clipboard: new FakeClipboard(),
-    shareSheet: new FakeShareSheet(),
-    device: new FakeDevice(operatingSystem),
-    mapRenderer: new FakeMapRenderer(),
-    logError: (error: unknown) => void loggedErrors.push(error),
-  } satisfies Services;
-  return { ...services, fakeRelay, loggedErrors };
+export function createFakeServices(operatingSystem?: Device['operatingSystem']) {
+  return { ...createHeadlessServices(operatingSystem), mapRenderer: new FakeMapRenderer() };
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
