@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Pool } from 'pg';
 import { DataSource, LessThanOrEqual } from 'typeorm';
 import { getErrorCode } from '../common/error-log.js';
+import { queryPrepared } from '../database/pool.js';
 import { throwUnavailable } from '../database/throw-unavailable.js';
 import { type FixEntity, ShareEntity, ShareIdReservationEntity } from './shares.entities.js';
 
@@ -58,15 +59,13 @@ export class SharesRepository {
 
   async findShare(idHash: string, now: Date): Promise<StoredShare | null> {
     type Row = { expiresAt: Date } & (StoredFix | { recordedAt: null });
-    const { rows } = await this.pool
-      .query<Row>({
-        name: 'find_share',
-        text: `SELECT expires_at AS "expiresAt", recorded_at AS "recordedAt", measurements
+    const rows = await queryPrepared<Row>(this.pool, {
+      name: 'find_share',
+      text: `SELECT expires_at AS "expiresAt", recorded_at AS "recordedAt", measurements
        FROM shares LEFT JOIN fixes ON share_id_hash = id_hash
        WHERE id_hash = $1 AND expires_at > $2`,
-        values: [idHash, now],
-      })
-      .catch(throwUnavailable);
+      values: [idHash, now],
+    }).catch(throwUnavailable);
     const row = rows.at(0);
     return row ? { expiresAt: row.expiresAt, fix: row.recordedAt === null ? null : row } : null;
   }
@@ -74,7 +73,7 @@ export class SharesRepository {
   /** Stores the fix unless a newer one is stored. Returns null if the share is absent. */
   async saveFix(share: ShareCredentials, fix: StoredFix, now: Date): Promise<WriteResult | null> {
     try {
-      const { rows } = await this.pool.query<WriteResult>({
+      const rows = await queryPrepared<WriteResult>(this.pool, {
         name: 'save_fix',
         text: `WITH share AS (${LIVE_SHARE_QUERY}), written AS (
            INSERT INTO fixes (share_id_hash, recorded_at, measurements)
