@@ -59,6 +59,12 @@ export const TURN_DIRECTIONS = [
 ] as const;
 export type TurnDirection = (typeof TURN_DIRECTIONS)[number];
 
+/** Null for `straight`. */
+export function getSide(direction: TurnDirection): 'left' | 'right' | null {
+  if (direction === 'straight') return null;
+  return direction === 'left' || direction.endsWith('Left') ? 'left' : 'right';
+}
+
 export const WAY_KINDS = ['motorway', 'road', 'service', 'track', 'ferry'] as const;
 export type WayKind = (typeof WAY_KINDS)[number];
 

@@ -1,18 +1,11 @@
 import { getTurnAngleDeg } from '../geometry.js';
-import type { Maneuver } from '../route.js';
+import { getSide, type Maneuver } from '../route.js';
 import { getEdge, getLinkCount, getOppositeEdge, type Link } from '../storage/links.js';
 import type { RegionData } from '../storage/regionData.js';
 import { getInstructionText } from './instructionText.js';
 import { getJunction } from './junction.js';
 import { findRoundaboutExit, getRoundaboutAction } from './roundabouts.js';
-import {
-  type Action,
-  createUTurn,
-  getSide,
-  getWayKind,
-  type Itinerary,
-  type Step,
-} from './step.js';
+import { type Action, createUTurn, getWayKind, type Itinerary, type Step } from './step.js';
 import { getTurnAction } from './turns.js';
 import { getWarnings } from './warnings.js';
 

@@ -1,5 +1,5 @@
-import type { AccessRestriction, TurnDirection, WayKind } from '../route.js';
-import { type Action, getSide } from './step.js';
+import { type AccessRestriction, getSide, type TurnDirection, type WayKind } from '../route.js';
+import type { Action } from './step.js';
 
 const TURN_TEXTS: Record<TurnDirection, string> = {
   straight: 'Continue straight',

@@ -39,11 +39,6 @@ export function getTurnDirection(angleDeg: number): TurnDirection {
   return angleDeg > 0 ? 'sharpRight' : 'sharpLeft';
 }
 
-export function getSide(direction: TurnDirection): 'left' | 'right' | null {
-  if (direction === 'straight') return null;
-  return direction === 'left' || direction.endsWith('Left') ? 'left' : 'right';
-}
-
 export function getWayKind({ roadClass }: WayType): WayKind {
   switch (roadClass) {
     case 'motorway':

@@ -1,4 +1,4 @@
-import type { Maneuver, TurnDirection } from '@downwind/routing/route';
+import { getSide, type Maneuver } from '@downwind/routing/route';
 import type { i18n as I18n, TFunction } from 'i18next';
 
 import { isCaution } from './session/steps';
@@ -6,11 +6,6 @@ import { isCaution } from './session/steps';
 export type GuidanceTranslator = TFunction<'guidance'>;
 
 const EXIT_ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'] as const;
-
-function getSide(direction: TurnDirection): 'left' | 'right' | 'straight' {
-  if (direction === 'straight') return direction;
-  return direction === 'left' || direction.endsWith('Left') ? 'left' : 'right';
-}
 
 function getRoundaboutAction({ exitNumber = 1 }: Maneuver, t: GuidanceTranslator): string {
   const ordinal = EXIT_ORDINALS[exitNumber - 1];
@@ -30,7 +25,7 @@ export function getAction(maneuver: Maneuver, t: GuidanceTranslator): string {
     case 'fork':
     case 'onRamp':
     case 'offRamp':
-      return t(`action.${type}.${getSide(direction)}`);
+      return t(`action.${type}.${getSide(direction) ?? 'straight'}`);
     case 'roundabout':
       return getRoundaboutAction(maneuver, t);
     case 'restrictedAccess':

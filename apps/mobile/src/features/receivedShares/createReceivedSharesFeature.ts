@@ -1,6 +1,7 @@
 import {
   generateShareId,
   getClockOffsetMs,
+  getRelayTimeMs,
   isRelayError,
   isTextMessageFixExpired,
   parseSharedText,
@@ -149,7 +150,7 @@ export function createReceivedSharesFeature(dependencies: Dependencies): Receive
 
   async function openLink({ shareId, textMessageFix }: ShareLink): Promise<OpenResult> {
     const share = findOrCreateShare(shareId);
-    const relayTimeMs = clock.getTimeMs() + share.clockOffsetMs;
+    const relayTimeMs = getRelayTimeMs(clock, share);
     if (!textMessageFix || isTextMessageFixExpired(textMessageFix, relayTimeMs)) {
       return openFromRelay(shareId);
     }
