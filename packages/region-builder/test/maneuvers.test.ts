@@ -1,28 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  createRoad,
-  createTrack,
-  createWay,
-  ENGLAND,
-  findRoute,
-  type Fixture,
-  type Point,
-  type Way,
-} from './support/fixture.js';
+import { createRoad, createTrack, createWay, ENGLAND, type Point } from './support/fixture.js';
+import { getManeuvers, getSummaries, getTexts } from './support/maneuvers.js';
 import { createShortcutFixture, EAST_END, WEST_END } from './support/shortcut.js';
-
-/** Every fixture is entered from the south. */
-const SOUTH: Point = [0, -400];
-
-/** The maneuvers between `depart` and `arrive`. */
-function getManeuvers(fixture: Fixture, to: Point, from = SOUTH) {
-  return findRoute(fixture, from, to).maneuvers.slice(1, -1);
-}
-
-function getSummaries(ways: Way[], to: Point) {
-  return getManeuvers({ ways }, to).map(({ type, direction }) => `${type} ${direction}`);
-}
 
 describe('turns', () => {
   const mainRoad = createRoad('0,-500 0,0 0,500', { name: 'Hauptstraße' });
@@ -89,6 +69,24 @@ describe('turns', () => {
     expect(getSummaries(ways, [400, 16])).toEqual(['turn right']);
   });
 
+  it('names no way in a turn that stays on the same street', () => {
+    const ways = [
+      createRoad('0,-500 0,0 500,0', { name: 'Mühlweg' }),
+      createRoad('0,0 0,500', { name: 'Kirchweg' }),
+    ];
+    expect(getTexts(ways, [400, 0])).toEqual(['Turn right']);
+  });
+
+  it('announces the side of a middle arm that does not lead straight on', () => {
+    const ways = [mainRoad, createRoad('0,0 -300,350'), createRoad('0,0 -450,250')];
+    expect(getSummaries(ways, [-300, 350])).toEqual(['turn slightLeft']);
+  });
+
+  it('announces a hairpin on a two-way road as a turn, not a U-turn', () => {
+    const ways = [createRoad('0,-500 0,0 -150,-450', { name: 'D 12' }), createRoad('0,0 0,500')];
+    expect(getSummaries(ways, [-150, -450])).toEqual(['turn sharpLeft']);
+  });
+
   it('announces two turns across a median as one U-turn', () => {
     const tags = { name: 'Allee', oneway: 'yes' };
     const ways = [
@@ -113,6 +111,28 @@ describe('silence', () => {
   it('holds straight through a crossroads', () => {
     const ways = [createRoad('0,-500 0,0 0,500'), createRoad('-500,0 0,0 500,0')];
     expect(getSummaries(ways, [0, 400])).toEqual([]);
+  });
+
+  it('holds straight across a main road onto a lesser one', () => {
+    const ways = [
+      createRoad('0,-500 0,0'),
+      createRoad('-500,0 0,0 500,0'),
+      createWay({ highway: 'residential' }, '0,0 0,500'),
+    ];
+    expect(getSummaries(ways, [0, 400])).toEqual([]);
+  });
+
+  it('holds where a street bends and a side road leads back', () => {
+    const ways = [createRoad('0,-500 0,0 300,400', { name: 'A' }), createRoad('0,0 -300,-400')];
+    expect(getSummaries(ways, [300, 400])).toEqual([]);
+  });
+
+  it('holds where a street bends and a one-way enters from behind', () => {
+    const ways = [
+      createRoad('0,-500 0,0 -450,200', { name: 'A' }),
+      createRoad('450,-200 0,0', { oneway: 'yes' }),
+    ];
+    expect(getSummaries(ways, [-450, 200])).toEqual([]);
   });
 
   it('holds where a track leaves a bend', () => {

@@ -18,6 +18,8 @@ export interface Junction {
   otherBranches: Branch[];
 }
 
+const MAX_AHEAD_ANGLE_DEG = 100;
+
 export function getJunction(data: RegionData, approach: Link, exitLink: Link): Junction {
   const links = getNodeLinks(data, approach.headNode);
   const backEdge = getOppositeEdge(approach.directedEdge);
@@ -36,4 +38,9 @@ export function getJunction(data: RegionData, approach: Link, exitLink: Link): J
 
 export function isEnterable({ link }: Branch): boolean {
   return link.wayType.access !== 'closed';
+}
+
+/** False for a branch that leads back. */
+export function isAhead({ angleDeg }: Branch): boolean {
+  return Math.abs(angleDeg) <= MAX_AHEAD_ANGLE_DEG;
 }
