@@ -1,19 +1,24 @@
-import { ROUTING_ERROR_CODES, RoutingError } from '@downwind/routing/route';
+import { ROUTING_ERROR_CODES, RoutingError, type RoutingErrorCode } from '@downwind/routing/route';
 
-const RELAY_ERROR_CODES = [
-  'invalid_request',
-  'invalid_token',
-  'share_not_found',
-  'not_found',
-  'share_id_in_use',
-  'payload_too_large',
-  'rate_limited',
-  'service_unavailable',
-  'internal_error',
-] as const;
+import type { components } from '../api.generated';
+
+type ResponseErrorCode = Exclude<components['schemas']['ApiError']['code'], RoutingErrorCode>;
+
+/** A record, so that the type checker reports a code that the API adds or removes. */
+const RESPONSE_ERROR_CODES: Record<ResponseErrorCode, true> = {
+  invalid_request: true,
+  invalid_token: true,
+  share_not_found: true,
+  not_found: true,
+  share_id_in_use: true,
+  payload_too_large: true,
+  rate_limited: true,
+  service_unavailable: true,
+  internal_error: true,
+};
 
 /** `unreachable` covers network failures, timeouts, and responses that are not the relay's. */
-export type RelayErrorCode = (typeof RELAY_ERROR_CODES)[number] | 'unreachable';
+export type RelayErrorCode = ResponseErrorCode | 'unreachable';
 
 export class RelayError extends Error {
   override readonly name = 'RelayError';
@@ -38,6 +43,10 @@ export function hasField<Name extends string>(
   return typeof body === 'object' && body !== null && name in body;
 }
 
+function isResponseErrorCode(code: unknown): code is ResponseErrorCode {
+  return typeof code === 'string' && Object.hasOwn(RESPONSE_ERROR_CODES, code);
+}
+
 /**
  * Only the `code` in `body` identifies an error as the relay's. Proxies and captive portals
  * answer with any `status`, 401 and 404 included.
@@ -47,8 +56,7 @@ export function createResponseError(status: number, body: unknown): RelayError |
     const message = String(body.message);
     const routingCode = ROUTING_ERROR_CODES.find((code) => code === body.code);
     if (routingCode) return new RoutingError(routingCode, message);
-    const relayCode = RELAY_ERROR_CODES.find((code) => code === body.code);
-    if (relayCode) return new RelayError(relayCode, message);
+    if (isResponseErrorCode(body.code)) return new RelayError(body.code, message);
   }
   return new RelayError('unreachable', `Response with status ${status} is not from the relay`);
 }
