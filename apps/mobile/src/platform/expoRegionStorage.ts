@@ -1,6 +1,11 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 
 import type { BundledPackage, RegionStorage } from '../services/RegionStorage';
+
+/** On iOS, `getInfoAsync` holds the whole file in memory. */
+const MAX_IOS_ASYNC_MD5_BYTES = 250_000_000;
 
 function getDirectory(): Directory {
   const directory = new Directory(Paths.document, 'regions');
@@ -10,6 +15,13 @@ function getDirectory(): Directory {
 
 function getFile(fileName: string): File {
   return new File(getDirectory(), fileName);
+}
+
+/** Off the JavaScript thread where memory allows. `File.md5` streams the file, but blocks. */
+async function computeMd5(file: File): Promise<string | null | undefined> {
+  if (Platform.OS === 'ios' && file.size > MAX_IOS_ASYNC_MD5_BYTES) return file.md5;
+  const info = await getInfoAsync(file.uri, { md5: true });
+  return info.exists ? info.md5 : null;
 }
 
 export function createExpoRegionStorage(bundledPackage: BundledPackage | undefined): RegionStorage {
@@ -50,10 +62,9 @@ export function createExpoRegionStorage(bundledPackage: BundledPackage | undefin
       };
     },
 
-    // `File.md5` blocks, but streams. The asynchronous legacy API loads the whole file on iOS.
     async getMd5(fileName) {
-      const { md5 } = getFile(fileName);
-      if (md5 === null) throw new Error(`Cannot compute the MD5 of ${fileName}`);
+      const md5 = await computeMd5(getFile(fileName));
+      if (!md5) throw new Error(`Cannot compute the MD5 of ${fileName}`);
       return md5;
     },
 

@@ -1,9 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import { createExpoRegionStorage } from '../../src/platform/expoRegionStorage';
 import { flightPathFile } from '../../src/platform/flightPathFile';
 import { shareSheet } from '../../src/platform/shareSheet';
-import { requireNativeMock } from './platformTests';
+import { itOnIos, requireNativeMock } from './platformTests';
 
 /** The in-memory file system that expo-file-system ships for Jest. */
 const nativeFileSystem = requireNativeMock('expo-file-system', 'ExpoFileSystem');
@@ -85,7 +86,24 @@ describe('region storage', () => {
     expect(await storage.listFiles()).toEqual([]);
   });
 
+  it('computes the checksum off the JavaScript thread', async () => {
+    await copyBundledBytes();
+    await storage.getMd5('hesse.a.db');
+    expect(getInfoAsync).toHaveBeenLastCalledWith(expect.stringMatching(/regions\/hesse\.a\.db$/), {
+      md5: true,
+    });
+  });
+
+  itOnIos('does not load a file of 1 GB into memory for its checksum', async () => {
+    await copyBundledBytes();
+    jest.mocked(getInfoAsync).mockClear();
+    jest.spyOn(File.prototype, 'size', 'get').mockReturnValueOnce(1_000_000_000);
+    await storage.getMd5('hesse.a.db');
+    expect(getInfoAsync).not.toHaveBeenCalled();
+  });
+
   it('rejects the checksum of a missing file', async () => {
+    jest.mocked(getInfoAsync).mockResolvedValueOnce({ exists: false, uri: '', isDirectory: false });
     await expect(storage.getMd5('absent.db')).rejects.toThrow('absent.db');
   });
 

@@ -168,6 +168,16 @@ describe('download', () => {
     expect(services.regionStorage.files.size).toBe(0);
   });
 
+  it('leaves no file when it is cancelled during the checksum', async () => {
+    const regions = await launchFeature();
+    jest.spyOn(services.regionStorage, 'getMd5').mockImplementation(async () => {
+      regions.cancelDownload(REGION);
+      return services.fakeRelay.regions[0].md5;
+    });
+    await installOffer(regions);
+    expect(services.regionStorage.files.size).toBe(0);
+  });
+
   it('leaves no file after the process was killed', async () => {
     stallWrites(services);
     await launchWithDownload();

@@ -58,6 +58,7 @@ export function createPackageInstaller(
       throw new InstallError('network', `Download of ${fileName} failed`, { cause });
     }
     const actualMd5 = await regionStorage.getMd5(fileName);
+    if (signal.aborted) throw new Error(`Download of ${fileName} was canceled`);
     if (actualMd5 !== md5) {
       const message = `Wrong MD5 of ${fileName}: expected ${md5}, received ${actualMd5}`;
       throw new InstallError('corrupt', message);
