@@ -1,35 +1,13 @@
 import { buildTextMessageLink, SHARE_LIFETIME_MS } from '@downwind/core';
 
-import { createFeatures } from '../../src/features/createFeatures';
-import { getFixAgeMs, selectShare } from '../../src/features/receivedShares';
-import { API_URL, restartProcess, type FakeServices } from '../fakes/createFakeServices';
+import { getFixAgeMs } from '../../src/features/receivedShares';
+import { API_URL, restartProcess } from '../fakes/createFakeServices';
 import { flushPromises } from '../fakes/FakeClock';
 import { stallRequests } from '../sharing/simulatedFlight';
 import { createServicesWithShare, FIELD_IN_HESSE, SHARE_ID, SHARE_LINK } from './crewFixtures';
+import { launchFeatures, launchWatching } from './launchFeatures';
 
 const LANDING_FIELD = { lat: 49.85, lon: 8.82 };
-
-async function launchFeatures(services: FakeServices = createServicesWithShare()) {
-  const features = createFeatures(services);
-  await features.restoration;
-  const { receivedShares } = features;
-  return {
-    ...services,
-    services,
-    receivedShares,
-    getShare: () => selectShare(receivedShares.store.getState(), SHARE_ID),
-    getShares: () => receivedShares.store.getState().shares,
-    getStoredText: () => services.storage.items.get('receivedShares'),
-  };
-}
-
-async function launchWatching(services?: FakeServices) {
-  const app = await launchFeatures(services);
-  await app.receivedShares.openInput(SHARE_LINK);
-  const stopWatching = app.receivedShares.watchShare(SHARE_ID);
-  await app.clock.advanceBy(0);
-  return { ...app, stopWatching };
-}
 
 function createTextMessage(timeMs: number) {
   const fix = { ...LANDING_FIELD, shareId: SHARE_ID, altM: null, speedMs: null, courseDeg: null };

@@ -55,9 +55,9 @@ interface Dependencies extends Pick<
 }
 
 export function createReceivedSharesFeature(dependencies: Dependencies): ReceivedSharesFeature {
-  const { clock, storage, device, relay, logError } = dependencies;
+  const { clock, device, relay } = dependencies;
   const store = createStore<ReceivedSharesState>(() => ({ shares: [], watched: {} }));
-  const storedList = createStoredRecentList(storage);
+  const storedList = createStoredRecentList(dependencies);
   const watcher = createShareWatcher({ ...dependencies, onChange: handleRelayState });
   let cancelExpiryTimer: (() => void) | undefined;
 
@@ -71,7 +71,7 @@ export function createReceivedSharesFeature(dependencies: Dependencies): Receive
     const watched = Object.fromEntries(
       Object.entries(nextWatched).filter(([shareId]) => activeIds.includes(shareId)),
     );
-    storedList.write({ formatVersion: 1, shares }).catch(logError);
+    storedList.saveShares(shares);
 
     cancelExpiryTimer?.();
     const expiryMs = Math.min(...shares.map(getNextExpiryMs));
@@ -163,8 +163,7 @@ export function createReceivedSharesFeature(dependencies: Dependencies): Receive
     store,
 
     async restore() {
-      const stored = await storedList.read();
-      if (stored) setShares(stored.shares);
+      setShares(await storedList.readShares());
     },
 
     async openInput(text) {

@@ -1,10 +1,12 @@
+import isEqual from 'react-fast-compare';
 import * as v from 'valibot';
 
-import type { KeyValueStorage } from '../../services/KeyValueStorage';
-import { createStoredValue, type StoredValue } from '../storedValue';
+import type { Services } from '../../services/Services';
+import { createStoredValue } from '../storedValue';
 import { FIX_SOURCES, type ReceivedShare } from './receivedShare';
 
 const MAX_RECENT_SHARES = 20;
+export const FIX_WRITE_DELAY_MS = 30_000;
 
 const fixSchema = v.object({
   shareId: v.string(),
@@ -34,10 +36,58 @@ const recentListSchema = v.object({
   ),
 });
 
-export function createStoredRecentList(
-  storage: KeyValueStorage,
-): StoredValue<{ formatVersion: 1; shares: ReceivedShare[] }> {
-  return createStoredValue(storage, 'receivedShares', recentListSchema);
+export interface StoredRecentList {
+  readShares(): Promise<ReceivedShare[]>;
+  /**
+   * Writes at once, unless only live fixes and clock offsets have changed, as they do every few
+   * seconds. Those are written within `FIX_WRITE_DELAY_MS`, or when the app leaves the foreground.
+   */
+  saveShares(shares: ReceivedShare[]): void;
+}
+
+/** Keeps whether there is a fix, so that a first fix and an erased one are never delayed. */
+function omitFrequentChanges({ lastFix, clockOffsetMs, ...share }: ReceivedShare): object {
+  const isLive = lastFix !== null && share.fixSource === 'live';
+  return { ...share, lastFix: isLive ? { isLanded: lastFix.isLanded } : lastFix };
+}
+
+export function createStoredRecentList({
+  storage,
+  clock,
+  device,
+  logError,
+}: Pick<Services, 'storage' | 'clock' | 'device' | 'logError'>): StoredRecentList {
+  const storedValue = createStoredValue(storage, 'receivedShares', recentListSchema);
+  let latestShares: ReceivedShare[] = [];
+  let cancelDelayedWrite: (() => void) | null = null;
+
+  function writeShares(): void {
+    cancelDelayedWrite?.();
+    cancelDelayedWrite = null;
+    storedValue.write({ formatVersion: 1, shares: latestShares }).catch(logError);
+  }
+
+  device.subscribeToForeground((isInForeground) => {
+    if (!isInForeground && cancelDelayedWrite) writeShares();
+  });
+
+  return {
+    async readShares() {
+      latestShares = (await storedValue.read())?.shares ?? [];
+      return latestShares;
+    },
+
+    saveShares(shares) {
+      if (isEqual(shares, latestShares)) return;
+      const canDelay = isEqual(
+        shares.map(omitFrequentChanges),
+        latestShares.map(omitFrequentChanges),
+      );
+      latestShares = shares;
+      if (canDelay) cancelDelayedWrite ??= clock.startTimer(writeShares, FIX_WRITE_DELAY_MS);
+      else writeShares();
+    },
+  };
 }
 
 /** Puts `share` first, replacing its earlier entry. */
