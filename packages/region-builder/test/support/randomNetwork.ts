@@ -1,4 +1,5 @@
-import fc from 'fast-check';
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
 
 import type { OsmTags } from '../../src/index.js';
 import type { Fixture, Point, Restriction, Way } from './fixture.js';
@@ -19,9 +20,8 @@ const NODE_TAGS: OsmTags[] = [{ barrier: 'gate' }, { barrier: 'bollard' }, { for
 
 /** Returns numbers in [0, 1). */
 export function createRandom(seed: number) {
-  const values = fc.sample(fc.noBias(fc.nat(2 ** 30 - 1)), { seed, numRuns: 50_021 });
-  let index = 0;
-  return () => values[index++ % values.length] / 2 ** 30;
+  const generator = mersenne(seed);
+  return () => uniformFloat64(generator);
 }
 
 /** A square grid with random way types, gaps, barriers and turn restrictions. */
