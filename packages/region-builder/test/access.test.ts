@@ -1,3 +1,4 @@
+import { PROFILES } from '@downwind/routing';
 import { describe, expect, it } from 'vitest';
 
 import type { OsmTags } from '../src/index.js';
@@ -84,10 +85,12 @@ describe('restricted ways', () => {
     expect(route.restrictedRanges).toEqual([]);
   });
 
-  it('are avoided most when private', () => {
-    const getProfiles = (access: string) =>
-      getUsingProfiles(createShortcutFixture({ highway: 'tertiary', access }, { detourM: 9000 }));
-    expect([getProfiles('destination').length, getProfiles('private').length]).toEqual([3, 0]);
+  it.each([
+    ['destination', true],
+    ['private', false],
+  ])('with access=%s are taken instead of a 9 km detour: %s', (access, isTaken) => {
+    const fixture = createShortcutFixture({ highway: 'tertiary', access }, { detourM: 9000 });
+    expect(getUsingProfiles(fixture)).toEqual(isTaken ? PROFILES : []);
   });
 });
 
@@ -97,10 +100,13 @@ describe('penalties', () => {
     expect(getUsingProfiles(createShortcutFixture({ highway: 'tertiary' }, options))).toEqual([]);
   });
 
-  it.each(['driveway', 'parking_aisle'])('avoids a %s that a service road would not', (service) => {
-    const getProfiles = (tags: OsmTags) =>
-      getUsingProfiles(createShortcutFixture({ highway: 'service', ...tags }, { detourM: 6000 }));
-    expect([getProfiles({}).length, getProfiles({ service }).length]).toEqual([3, 0]);
+  it.each([
+    ['alley', true],
+    ['driveway', false],
+    ['parking_aisle', false],
+  ])('takes service=%s instead of a 6 km detour: %s', (service, isTaken) => {
+    const fixture = createShortcutFixture({ highway: 'service', service }, { detourM: 6000 });
+    expect(getUsingProfiles(fixture)).toEqual(isTaken ? PROFILES : []);
   });
 });
 
@@ -108,6 +114,7 @@ describe('one-ways', () => {
   it.each([
     [{ highway: 'tertiary', oneway: 'yes' }, true, false],
     [{ highway: 'tertiary', oneway: '-1' }, false, true],
+    [{ highway: 'tertiary', 'oneway:vehicle': 'yes' }, true, false],
     [{ highway: 'tertiary', oneway: 'reversible' }, false, false],
     [{ highway: 'tertiary', junction: 'roundabout' }, true, false],
     [{ highway: 'motorway' }, true, false],

@@ -69,6 +69,11 @@ describe('turns', () => {
     expect(getSummaries(ways, [400, 16])).toEqual(['turn right']);
   });
 
+  it('names a way by the first entry of a list', () => {
+    const ways = [mainRoad, createRoad('0,0 500,0', { name: ' Mühlweg;Kirchweg' })];
+    expect(getTexts(ways, [400, 0])).toEqual(['Turn right onto Mühlweg']);
+  });
+
   it('names no way in a turn that stays on the same street', () => {
     const ways = [
       createRoad('0,-500 0,0 500,0', { name: 'Mühlweg' }),

@@ -14,11 +14,17 @@ describe('way types', () => {
     [{ highway: 'tertiary', maxheight: '2.4' }, NONE],
     [{ highway: 'tertiary', maxheight: '2,2 m' }, NONE],
     [{ highway: 'tertiary', maxheight: `7'6"` }, NONE],
+    [{ highway: 'tertiary', maxheight: '7’6”' }, NONE],
+    [{ highway: 'tertiary', 'maxheight:physical': '2.2' }, NONE],
+    [{ highway: 'tertiary', maxheight: `9'0"` }, EVERY_PROFILE],
     [{ highway: 'tertiary', maxheight: '2.5' }, EVERY_PROFILE],
     [{ highway: 'tertiary', maxheight: 'default' }, EVERY_PROFILE],
     [{ highway: 'tertiary', ford: 'yes' }, ALL_ONLY],
     [{ highway: 'tertiary', '4wd_only': 'yes' }, ALL_ONLY],
     [{ highway: 'tertiary', surface: 'dirt' }, ALL_ONLY],
+    [{ highway: 'tertiary', surface: 'concrete; asphalt' }, EVERY_PROFILE],
+    [{ highway: 'tertiary', surface: 'asphalt;gravel' }, FIRM_AND_ALL],
+    [{ highway: 'tertiary', surface: 'gravel;grass' }, ALL_ONLY],
     [{ highway: 'track', tracktype: 'grade1', surface: 'grass' }, ALL_ONLY],
     [{ highway: 'track', surface: 'asphalt' }, FIRM_AND_ALL],
     [{ highway: 'track', tracktype: 'grade5', surface: 'concrete:lanes' }, FIRM_AND_ALL],
@@ -33,6 +39,8 @@ describe('way types', () => {
     [{ highway: 'unclassified', surface: 'unpaved' }, FIRM_AND_ALL],
     [{ highway: 'service', surface: 'gravel' }, FIRM_AND_ALL],
     [{ highway: 'service' }, EVERY_PROFILE],
+    [{ highway: 'service', service: 'emergency_access' }, NONE],
+    [{ highway: 'service', service: 'emergency_access', access: 'yes' }, EVERY_PROFILE],
     [{ highway: 'living_street', surface: 'sett' }, EVERY_PROFILE],
     [{ highway: 'road' }, EVERY_PROFILE],
     [{ highway: 'primary_link' }, EVERY_PROFILE],
@@ -40,7 +48,8 @@ describe('way types', () => {
     [{ highway: 'path' }, NONE],
     [{ highway: 'constructor' }, NONE],
     [{ route: 'ferry', motorcar: 'yes' }, EVERY_PROFILE],
-    [{ route: 'ferry', motor_vehicle: 'no' }, NONE],
+    [{ route: 'ferry', access: 'yes' }, EVERY_PROFILE],
+    [{ route: 'ferry', access: 'yes', motor_vehicle: 'no' }, NONE],
     [{ route: 'ferry', foot: 'yes' }, NONE],
   ])('opens %j to %j', (tags, expectedProfiles) => {
     expect(getUsingProfiles(createShortcutFixture(tags))).toEqual(expectedProfiles);
@@ -63,6 +72,7 @@ describe('node types', () => {
     [{ barrier: 'cycle_barrier' }, NONE],
     [{ barrier: 'kissing_gate' }, NONE],
     [{ barrier: 'height_restrictor', maxheight: '2.1' }, NONE],
+    [{ 'maxheight:physical': '2.1' }, NONE],
   ])('opens %j to %j', (nodeTags, expectedProfiles) => {
     const fixture = createShortcutFixture({ highway: 'tertiary' }, { nodeTags });
     expect(getUsingProfiles(fixture)).toEqual(expectedProfiles);
@@ -110,8 +120,20 @@ describe('duration', () => {
     expect(getDurationS({ maxspeed: '30' })).toBeGreaterThan(120);
   });
 
-  it('converts a limit in mph', () => {
-    expect(getDurationS({ maxspeed: '30 mph' })).toBe(getDurationS({ maxspeed: '48' }));
+  it.each([
+    ['30 mph', '48'],
+    ['FR:urban', '50'],
+    ['DE:rural', '90'],
+    ['DE:zone30', '30'],
+    ['BE-VLG:zone:30', '30'],
+    ['GB:zone20', '20 mph'],
+    ['DE:living_street', 'walk'],
+  ])('reads the limit %s as %s', (maxspeed, equivalentLimit) => {
+    expect(getDurationS({ maxspeed })).toBe(getDurationS({ maxspeed: equivalentLimit }));
+  });
+
+  it('ignores a limit without a value', () => {
+    expect(getDurationS({ maxspeed: 'signals' })).toBe(getDurationS({}));
   });
 
   it('uses the limit of the direction of travel', () => {

@@ -34,7 +34,7 @@ interface ViaPath {
 
 const EXEMPT_VEHICLES = ['motorcar', 'motor_vehicle'];
 
-/** Returns null for a relation that does not restrict cars at all times. */
+/** Returns null for a relation that does not restrict cars, or only in a `:conditional` tag. */
 export function parseRestriction({ tags, members }: OsmRelation): RestrictionRelation | null {
   if (tags.type !== 'restriction' && tags.type !== 'restriction:motorcar') return null;
   const value =

@@ -1,3 +1,5 @@
+import { UNITS_PER_DEGREE } from '@downwind/routing/format';
+
 import { BuildError } from '../buildError.js';
 import type { RoadGraph } from './roadGraph.js';
 
@@ -56,8 +58,10 @@ export class TurnAutomaton {
     if (!this.isRestrictedNode[headNode]) return 0;
     const nextLinks = this.getLinks(headNode);
     if (nextLinks.length > MAX_RESTRICTED_LINK_COUNT) {
+      const lat = this.graph.ys[headNode] / UNITS_PER_DEGREE;
+      const lon = this.graph.xs[headNode] / UNITS_PER_DEGREE;
       throw new BuildError(
-        `A junction with turn restrictions has ${nextLinks.length} links; the limit is ${MAX_RESTRICTED_LINK_COUNT}`,
+        `The junction with turn restrictions at lat ${lat}, lon ${lon} has ${nextLinks.length} links; the limit is ${MAX_RESTRICTED_LINK_COUNT}`,
       );
     }
     let mask = 0;

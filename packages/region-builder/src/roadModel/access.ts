@@ -38,6 +38,10 @@ export const ACCESS_LEVELS: readonly Access[] = [
   'closed',
 ];
 
+/** Service roads that are closed to cars unless an access tag says otherwise. */
+const CLOSED_SERVICES = ['emergency_access', 'bus', 'busway', 'psv'];
+
+export const HEIGHT_KEYS = ['maxheight', 'maxheight:physical'];
 const MIN_HEIGHT_M = 2.5;
 const METERS_PER_FOOT = 0.3048;
 const INCHES_PER_FOOT = 12;
@@ -49,12 +53,16 @@ export function splitList(value: string | undefined): string[] {
     .filter(Boolean);
 }
 
+/** The value of the first of `keys` that `tags` has. */
+export function getFirstValue(tags: OsmTags, keys: string[]): string | undefined {
+  return keys.map((key) => tags[key]).find((value) => value !== undefined);
+}
+
 /** Of a semicolon list, the most permissive entry applies. */
 export function getAccess(tags: OsmTags, direction?: Direction): Access {
-  const keys = direction ? ACCESS_KEYS_BY_DIRECTION[direction] : ACCESS_KEYS;
-  const key = keys.find((candidate) => tags[candidate] !== undefined);
-  if (key === undefined) return 'open';
-  const levels = splitList(tags[key]).map((value) => ACCESS_BY_VALUE.get(value) ?? 'private');
+  const list = getFirstValue(tags, direction ? ACCESS_KEYS_BY_DIRECTION[direction] : ACCESS_KEYS);
+  if (list === undefined) return CLOSED_SERVICES.includes(tags.service ?? '') ? 'closed' : 'open';
+  const levels = splitList(list).map((value) => ACCESS_BY_VALUE.get(value) ?? 'private');
   return ACCESS_LEVELS.find((level) => levels.includes(level)) ?? 'open';
 }
 
@@ -63,12 +71,13 @@ export function isSet(value: string | undefined): boolean {
   return value !== undefined && value !== 'no';
 }
 
-/** Reads `2.2`, `2,2 m` and `7'6"`. A value such as `default` is no limit. */
-export function isTooLow({ maxheight }: OsmTags): boolean {
-  if (maxheight === undefined) return false;
-  const imperial = /^([\d.]+)\s*(?:'|ft)\s*([\d.]+)?/.exec(maxheight);
-  const heightM = imperial
-    ? (Number(imperial[1]) + Number(imperial[2] ?? 0) / INCHES_PER_FOOT) * METERS_PER_FOOT
-    : parseFloat(maxheight.replace(',', '.'));
-  return heightM < MIN_HEIGHT_M;
+export function isTooLow(tags: OsmTags): boolean {
+  return HEIGHT_KEYS.some((key) => parseHeightM(tags[key] ?? '') < MIN_HEIGHT_M);
+}
+
+/** Reads `2.2`, `2,2 m` and `7'6"`. Returns NaN for a value such as `default`. */
+function parseHeightM(value: string): number {
+  const imperial = /^([\d.]+)\s*(?:['’′]|ft|feet)\s*([\d.]+)?/.exec(value);
+  if (!imperial) return parseFloat(value.replace(',', '.'));
+  return (Number(imperial[1]) + Number(imperial[2] ?? 0) / INCHES_PER_FOOT) * METERS_PER_FOOT;
 }

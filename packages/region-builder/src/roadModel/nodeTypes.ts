@@ -1,11 +1,11 @@
 import type { EndType } from '@downwind/routing/format';
 
 import type { OsmTags } from '../osm/osmTypes.js';
-import { ACCESS_KEYS, ACCESS_LEVELS, getAccess, isSet, isTooLow } from './access.js';
+import { ACCESS_KEYS, ACCESS_LEVELS, getAccess, HEIGHT_KEYS, isSet, isTooLow } from './access.js';
 import { EXIT_PENALTIES_S, type ExitKind, getEndCosts, type NodeType } from './costModel.js';
 
 /** The keys that `getNodeTypeIndex` reads on a node that is not plain. */
-export const NODE_TYPE_KEYS = ['barrier', 'ford', 'maxheight', ...ACCESS_KEYS];
+export const NODE_TYPE_KEYS = ['barrier', 'ford', ...HEIGHT_KEYS, ...ACCESS_KEYS];
 export const PLAIN_NODE_TYPE_INDEX = 0;
 
 const GATES = new Set(['gate', 'lift_gate', 'swing_gate', 'sliding_gate', 'hampshire_gate']);
@@ -36,7 +36,7 @@ export function getEndTypeIndex(nodeTypeIndex: number, exitKind: ExitKind): numb
   return EXIT_KINDS.indexOf(exitKind) * NODE_TYPES.length + nodeTypeIndex;
 }
 
-/** Less than 32. */
+/** Less than 32, because `NodeTable` stores it in five bits. */
 export function getNodeTypeIndex(tags: OsmTags): number {
   const isGate = GATES.has(tags.barrier ?? '');
   const isFord = isSet(tags.ford);

@@ -40,14 +40,26 @@ const MAX_SURFACE_SPEEDS_KMH: Record<Surface, number> = {
   soft: 22,
 };
 
+/** Limits that `maxspeed` gives by name, with typical values where countries differ. */
+const NAMED_LIMITS_KMH = new Map([
+  ['none', Infinity],
+  ['motorway', 120],
+  ['nsl_dual', 113],
+  ['nsl_single', 97],
+  ['rural', 90],
+  ['urban', 50],
+  ['nsl_restricted', 48],
+  ['bicycle_road', 30],
+  ['living_street', 7],
+  ['walk', 7],
+]);
+
 const MAX_RAMP_SPEED_KMH = 50;
 const MAX_ROUNDABOUT_SPEED_KMH = 28;
 const MAX_DRIVEWAY_SPEED_KMH = 12;
 /** The average speed as a fraction of the limit, which allows for junctions and traffic. */
 const SPEED_LIMIT_RATIO = 0.85;
 const KMH_PER_MPH = 1.609344;
-const WALKING_SPEED_KMH = 7;
-const URBAN_LIMIT_KMH = 50;
 const DEFAULT_FERRY_SPEED_KMH = 12;
 const MAX_FERRY_SPEED_KMH = 70;
 
@@ -78,15 +90,13 @@ export function getRoadSpeedKmh(tags: OsmTags, direction: Direction, way: SpeedF
   return Math.max(1, Math.round(speedKmh));
 }
 
-/** Reads `50`, `30 mph`, `none`, `walk` and zones such as `DE:urban`. */
+/** Reads `50`, `30 mph`, `none`, `walk` and implicit limits such as `DE:rural` and `DE:zone30`. */
 function parseSpeedLimitKmh(value: string | undefined): number | undefined {
   if (value === undefined) return undefined;
-  if (value === 'none') return Infinity;
-  if (value === 'walk') return WALKING_SPEED_KMH;
-  if (value.endsWith(':urban')) return URBAN_LIMIT_KMH;
-  const limit = parseFloat(value);
+  const limitText = value.replace(/^[A-Z-]+:(zone:?)?/, '');
+  const limit = NAMED_LIMITS_KMH.get(limitText) ?? parseFloat(limitText);
   if (!(limit > 0)) return undefined;
-  return value.includes('mph') ? limit * KMH_PER_MPH : limit;
+  return /mph|^(GB|UK):zone/.test(value) ? limit * KMH_PER_MPH : limit;
 }
 
 /** `duration` is `mm`, `hh:mm` or `hh:mm:ss`. */

@@ -1,7 +1,7 @@
 import type { Profile } from '@downwind/routing';
 
 import type { OsmTags } from '../osm/osmTypes.js';
-import { isSet } from './access.js';
+import { isSet, splitList } from './access.js';
 
 export type Surface = 'paved' | 'firm' | 'soft' | 'untagged';
 
@@ -18,8 +18,16 @@ const PAVED_SURFACES = new Set([
 ]);
 const FIRM_SURFACES = new Set(['compacted', 'gravel', 'fine_gravel', 'pebblestone']);
 
-export function getSurface({ surface }: OsmTags, isTrack: boolean): Surface {
-  if (surface === undefined) return 'untagged';
+/** Least passable first. */
+const SURFACES: readonly Surface[] = ['soft', 'untagged', 'firm', 'paved'];
+
+/** Of a semicolon list, the least passable entry applies. */
+export function getSurface(tags: OsmTags, isTrack: boolean): Surface {
+  const surfaces = splitList(tags.surface).map((value) => classifySurface(value, isTrack));
+  return SURFACES.find((surface) => surfaces.includes(surface)) ?? 'untagged';
+}
+
+function classifySurface(surface: string, isTrack: boolean): Surface {
   if (PAVED_SURFACES.has(surface) || surface.startsWith('concrete:')) return 'paved';
   if (FIRM_SURFACES.has(surface)) return 'firm';
   if (surface === 'unpaved') return isTrack ? 'untagged' : 'firm';

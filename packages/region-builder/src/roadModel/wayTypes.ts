@@ -11,6 +11,8 @@ import {
   ACCESS_KEYS_BY_DIRECTION,
   type Direction,
   getAccess,
+  getFirstValue,
+  HEIGHT_KEYS,
   isSet,
   isTooLow,
   splitList,
@@ -22,12 +24,16 @@ import { getMinProfile, getSurface } from './surfaces.js';
 /** A way without any of these keys is neither a road nor a line. */
 export const WAY_KEYS = ['highway', 'route', 'waterway', 'railway'];
 
+/** Most specific first. */
+const ONE_WAY_KEYS = ['oneway:motorcar', 'oneway:motor_vehicle', 'oneway:vehicle', 'oneway'];
+
 /** The only keys that `getWayType` receives. Ways that agree in them share their way types. */
 export const WAY_TYPE_KEYS = new Set([
   ...Object.values(ACCESS_KEYS_BY_DIRECTION).flat(),
   ...['highway', 'service', 'junction', 'bridge', 'tunnel', 'ford', 'duration'],
-  ...['surface', 'tracktype', 'smoothness', '4wd_only', 'maxheight'],
-  ...['oneway', 'oneway:motorcar', 'oneway:motor_vehicle'],
+  ...['surface', 'tracktype', 'smoothness', '4wd_only'],
+  ...HEIGHT_KEYS,
+  ...ONE_WAY_KEYS,
   ...['maxspeed', 'maxspeed:forward', 'maxspeed:backward'],
 ]);
 
@@ -80,12 +86,11 @@ export function getLineTypeIndex(tags: OsmTags): number {
   );
 }
 
-/** Signs on motorways show the number. Elsewhere they show the name. */
+/** Signs on motorways show the number. Elsewhere they show the name. Of a list, the first counts. */
 export function getWayName(tags: OsmTags): string {
-  const ref = tags.ref === undefined ? undefined : splitList(tags.ref)[0];
   const isExpressway = tags.highway === 'motorway' || tags.highway === 'trunk';
-  const name = isExpressway ? (ref ?? tags.name) : (tags.name ?? ref);
-  return (name ?? '').slice(0, MAX_NAME_LENGTH);
+  const value = isExpressway ? (tags.ref ?? tags.name) : (tags.name ?? tags.ref);
+  return value === undefined ? '' : (splitList(value).at(0) ?? '').slice(0, MAX_NAME_LENGTH);
 }
 
 /** `lengthM` is the length of the whole way. */
@@ -140,11 +145,12 @@ function getLineClass(tags: OsmTags): MapLineClass | undefined {
   return RAILWAYS.includes(tags.railway ?? '') ? 'railway' : undefined;
 }
 
-/** A ferry without a tag for vehicles is usually for pedestrians. */
+/** A ferry without a tag that admits vehicles is usually for pedestrians. */
 function isCarFerry(tags: OsmTags): boolean {
   if (tags.route !== 'ferry') return false;
   const vehicleAccess = tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle;
-  return vehicleAccess === undefined ? ROAD_CLASSES.has(tags.ferry) : isSet(vehicleAccess);
+  if (vehicleAccess !== undefined) return isSet(vehicleAccess);
+  return tags.access === 'yes' || ROAD_CLASSES.has(tags.ferry);
 }
 
 function isRoundaboutWay({ junction }: OsmTags): boolean {
@@ -153,7 +159,7 @@ function isRoundaboutWay({ junction }: OsmTags): boolean {
 
 function isOneWayAgainst(tags: OsmTags, direction: Direction): boolean {
   const isImplied = ROAD_CLASSES.get(tags.highway) === 'motorway' || isRoundaboutWay(tags);
-  const value = tags['oneway:motorcar'] ?? tags['oneway:motor_vehicle'] ?? tags.oneway;
+  const value = getFirstValue(tags, ONE_WAY_KEYS);
   switch (value) {
     case 'yes':
     case 'true':

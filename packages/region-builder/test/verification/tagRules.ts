@@ -60,15 +60,20 @@ function isTooLow({ maxheight = '' }: OsmTags): boolean {
   return heightM < VEHICLE_HEIGHT_M;
 }
 
+function isPaved(surface: string): boolean {
+  return splitList(surface).every((item) => PAVED_PATTERN.test(item));
+}
+
 function getSurface({ surface, highway }: OsmTags): 'paved' | 'firm' | 'soft' | undefined {
   if (surface === undefined) return undefined;
-  if (surface === 'unpaved') return highway === 'track' ? undefined : 'firm';
-  if (PAVED_PATTERN.test(surface)) return 'paved';
-  return FIRM_PATTERN.test(surface) ? 'firm' : 'soft';
+  if (isPaved(surface)) return 'paved';
+  const unpavedItems = splitList(surface).filter((item) => !isPaved(item));
+  if (unpavedItems.some((item) => item !== 'unpaved' && !FIRM_PATTERN.test(item))) return 'soft';
+  return highway === 'track' && unpavedItems.includes('unpaved') ? undefined : 'firm';
 }
 
 function isCarFerry(tags: OsmTags): boolean {
-  return tags.route === 'ferry' && VEHICLE_KEYS.some((key) => isSet(tags[key]));
+  return tags.route === 'ferry' && [...VEHICLE_KEYS, 'access'].some((key) => isSet(tags[key]));
 }
 
 /** The profile table. The first matching row wins. */
@@ -93,7 +98,7 @@ export function getNodeProfiles(tags: OsmTags): Profile[] {
 
 /** A grade1 track is usually sealed, so it counts as unpaved only if its surface says so. */
 export function isUnpaved(tags: OsmTags): boolean {
-  if (tags.surface !== undefined) return !PAVED_PATTERN.test(tags.surface);
+  if (tags.surface !== undefined) return !isPaved(tags.surface);
   return tags.highway === 'track' && tags.tracktype !== 'grade1';
 }
 
