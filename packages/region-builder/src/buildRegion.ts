@@ -1,9 +1,15 @@
 import { join } from 'node:path';
 
 import { type Profile, PROFILES, type RegionInfo } from '@downwind/routing';
-import type { PackageHeader, Polygon, SectionLocation } from '@downwind/routing/format';
+import type { PackageHeader, SectionLocation } from '@downwind/routing/format';
 
-import { createRectangle, getBoundaryBox, getGraphBox, readBoundary } from './boundary.js';
+import {
+  assertOverlap,
+  createRectangle,
+  getBoundaryBox,
+  getGraphBox,
+  readBoundary,
+} from './boundary.js';
 import { BuildError } from './buildError.js';
 import type { Extract } from './extraction/extract.js';
 import { readExtract } from './extraction/readExtract.js';
@@ -54,25 +60,26 @@ const VERSION_HASH_LENGTH = 8;
  * `BuildError` for invalid input, an existing package stays as it was.
  */
 export function buildRegion(options: BuildOptions): BuildSummary {
-  const { inputPath, region, outputDirectory, boundaryPath, onProgress = () => {} } = options;
+  const { inputPath, region, outputDirectory, boundaryPath, onProgress } = options;
   if (!REGION_PATTERN.test(region)) {
     throw new BuildError(`region must match [a-z0-9_]+, received ${JSON.stringify(region)}`);
   }
   const givenBoundary = boundaryPath === undefined ? undefined : readBoundary(boundaryPath);
-  const content = readContent(inputPath, onProgress);
+  const progress = new ProgressReporter(onProgress);
+  const content = readContent(inputPath, progress);
   const { graph, osmHeader } = content;
-  const boundary: Polygon[] = givenBoundary ?? [
-    createRectangle(osmHeader.bbox ?? getGraphBox(graph)),
-  ];
+  const graphBox = getGraphBox(graph);
+  const boundary = givenBoundary ?? [createRectangle(osmHeader.bbox ?? graphBox)];
+  const bbox = getBoundaryBox(boundary);
+  assertOverlap(boundaryPath ?? inputPath, bbox, graphBox);
   const outputPath = join(outputDirectory, `${region}.db`);
 
   return writeFileAtomically(outputPath, (descriptor) => {
-    const progress = new ProgressReporter(onProgress);
     const writer = new PackageWriter(descriptor, (fraction) => progress.reportFraction(fraction));
     const sections = writeSections(writer, content, progress);
     const hash = writer.getContentHash(JSON.stringify([boundary, sections]));
     const dataVersion = getDataVersion(osmHeader, hash);
-    const info = { region, dataVersion, bbox: getBoundaryBox(boundary) };
+    const info = { region, dataVersion, bbox };
     writer.writeHeader({ ...info, boundary, ...sections });
     const { sizeBytes } = writer;
     return {
@@ -86,11 +93,10 @@ export function buildRegion(options: BuildOptions): BuildSummary {
 }
 
 /** Returning drops the node table and the unsorted edges, before the hierarchies need the memory. */
-function readContent(inputPath: string, onProgress: ProgressListener): RegionContent {
-  const { header, extract, restrictions } = readExtract(inputPath, onProgress);
+function readContent(inputPath: string, progress: ProgressReporter): RegionContent {
+  const { header, extract, restrictions } = readExtract(inputPath, progress);
   if (extract.edges.lengthsM.length === 0) throw new BuildError(`${inputPath}: Contains no roads`);
-  onProgress({ phase: 'Sorting junctions', fraction: 0 });
-  const graph = createRoadGraph(extract, restrictions);
+  const graph = createRoadGraph(extract, restrictions, progress);
   const { polylines, lines, places } = extract;
   return { osmHeader: header, graph, polylines, lines, places };
 }
@@ -103,14 +109,14 @@ function writeSections(
   const connectivity = new Uint8Array(graph.edgeCount);
 
   function writeProfile(profile: Profile): SectionLocation {
-    progress.startPhase(`Profile ${profile}: finding connected roads`);
+    const phasePrefix = `Profile ${profile}: `;
+    progress.startPhase(`${phasePrefix}finding connected roads`);
     const getCost = createCostFunction(graph, profile);
-    markConnectedEdges(graph, getCost, PROFILES.indexOf(profile), connectivity);
-    const arcGraph = new ArcGraph(graph, getCost);
-    const coreOrder = contractGraph(arcGraph, (junctions, fraction) =>
-      progress.startPhase(`Profile ${profile}: contracting ${junctions} junctions`, fraction),
-    );
-    progress.startPhase(`Profile ${profile}: writing the hierarchy`);
+    markConnectedEdges(graph, getCost, PROFILES.indexOf(profile), connectivity, progress);
+    progress.startPhase(`${phasePrefix}computing costs`);
+    const arcGraph = new ArcGraph(graph, getCost, progress);
+    const coreOrder = contractGraph(arcGraph, progress, phasePrefix);
+    progress.startPhase(`${phasePrefix}writing the hierarchy`);
     return writeHierarchy(writer, arcGraph, coreOrder);
   }
 

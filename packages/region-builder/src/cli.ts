@@ -29,11 +29,12 @@ function parseOptions(): BuildOptions | null {
   const { region, 'output-directory': outputDirectory, boundary, help } = values;
   if (help) return null;
   if (positionals.length !== 1) {
-    throw new BuildError(`Expected 1 input file, received ${positionals.length}. ${USAGE}`);
+    throw new BuildError(
+      `Expected 1 input file, received ${JSON.stringify(positionals)}. ${USAGE}`,
+    );
   }
-  if (region === undefined) throw new BuildError(`--region is missing. ${USAGE}`);
-  if (outputDirectory === undefined)
-    throw new BuildError(`--output-directory is missing. ${USAGE}`);
+  if (!region) throw new BuildError(`--region is missing. ${USAGE}`);
+  if (!outputDirectory) throw new BuildError(`--output-directory is missing. ${USAGE}`);
   return {
     inputPath: resolvePath(positionals[0]),
     region,

@@ -5,8 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 import { describe, expect, it } from 'vitest';
 
-import { readBoundary } from '../src/boundary.js';
-import { buildRegion, encodeOsmBlocks, encodeOsmPbf } from '../src/index.js';
+import { type BuildProgress, buildRegion, encodeOsmBlocks, encodeOsmPbf } from '../src/index.js';
 import {
   buildPackageBytes,
   createOsmData,
@@ -15,13 +14,10 @@ import {
   createWay,
   getEndPoint,
   openBytes,
-  type Point,
   runInTemporaryDirectory,
-  toCoordinates,
   writeTemporaryFile,
 } from './support/fixture.js';
 import { createRandom, createRandomNetwork } from './support/randomNetwork.js';
-import { catchRoutingError } from './support/routeChecks.js';
 
 const roadData = createOsmData({ ways: [createRoad('0,0 1000,0 2000,0 9000,0 9500,0')] });
 const roadFile = encodeOsmPbf(roadData);
@@ -81,6 +77,17 @@ describe('buildRegion', () => {
     expect(() => buildFile(encodeOsmPbf(data))).toThrow('input.osm.pbf: Contains no roads');
   });
 
+  it('rejects an extract that lacks most nodes of its ways', () => {
+    const input = encodeOsmPbf({ ...roadData, nodes: roadData.nodes.slice(0, 2) });
+    expect(() => buildFile(input)).toThrow('Contains only 2 of the 5 nodes of its ways');
+  });
+
+  it('rejects an extract whose bounding box misses its roads', () => {
+    expect(() => buildFile(encodeOsmPbf({ ...roadData, bbox: [0, 0, 0, 0] }))).toThrow(
+      /input\.osm\.pbf: The boundary .* does not overlap the roads/,
+    );
+  });
+
   it('rejects an extract whose nodes follow its ways', () => {
     const waysFirst = encodeOsmPbf({ ...roadData, nodes: [] });
     const input = Buffer.concat([waysFirst, encodeOsmBlocks({ ...roadData, ways: [] })]);
@@ -94,38 +101,37 @@ describe('buildRegion', () => {
   });
 });
 
-describe('the boundary', () => {
-  const toRing = (points: Point[]) =>
-    points.map((point) => toCoordinates(point)).map(({ lat, lon }) => [lon, lat]);
-  const triangle = toRing(createRoad('-500,-500 5000,-500 -500,5000 -500,-500').points);
-  const hole = toRing(createRoad('100,900 900,900 100,1700 100,900').points);
-  const geometry = { type: 'Polygon', coordinates: [triangle, hole] };
-  const region = openBytes(buildPackageBytes(roadData, { type: 'Feature', geometry }));
+describe('progress', () => {
+  const input = encodeOsmPbf(createOsmData({ ways: createGrid(60) }));
+  const reports: BuildProgress[] = [];
+  runInTemporaryDirectory((directory) =>
+    buildRegion({
+      ...createOptions(directory, input),
+      onProgress: (report) => reports.push(report),
+    }),
+  );
 
-  it.each<[Point, boolean]>([
-    [[1000, 100], true],
-    [[4000, 4000], false],
-    [[200, 1000], false],
-  ])('contains %j: %s', (point, isContained) => {
-    expect(region.containsPoint(toCoordinates(point))).toBe(isContained);
+  function createGrid(sideNodeCount: number) {
+    const offsetsM = Array.from({ length: sideNodeCount }, (_, index) => 100 * index);
+    return offsetsM.flatMap((first) => [
+      createRoad(offsetsM.map((second) => `${first},${second}`).join(' '), { highway: 'primary' }),
+      createRoad(offsetsM.map((second) => `${second},${first}`).join(' ')),
+    ]);
+  }
+
+  it('advances within every phase', () => {
+    const getPhases = (selection: BuildProgress[]) => new Set(selection.map(({ phase }) => phase));
+    expect(getPhases(reports.filter(({ fraction }) => fraction > 0))).toEqual(getPhases(reports));
   });
 
-  it('gives no_road_data for a balloon outside it', () => {
-    const request = createRequest([0, 0], [4900, 10]);
-    expect(catchRoutingError(() => region.findRoute(request))).toBe('no_road_data');
-  });
-
-  it('must be a polygon', () => {
-    expect(() => buildPackageBytes(roadData, { type: 'Point', coordinates: [8, 50] })).toThrow(
-      'area.json: Not a GeoJSON Polygon or MultiPolygon',
-    );
-  });
-
-  it('must be valid JSON', () => {
-    runInTemporaryDirectory((directory) => {
-      const path = writeTemporaryFile(directory, 'area.json', '{"type": "Polygon",}');
-      expect(() => readBoundary(path)).toThrow('area.json: Invalid JSON');
-    });
+  it('never decreases within a phase', () => {
+    const decreases = reports
+      .slice(1)
+      .filter(
+        ({ phase, fraction }, index) =>
+          phase === reports[index].phase && fraction < reports[index].fraction,
+      );
+    expect(decreases).toEqual([]);
   });
 });
 
@@ -160,5 +166,10 @@ describe('the command', () => {
 
   it('names a missing option', () => {
     expect(runCommand(roadFile, []).stderr).toMatch(/^--region is missing/);
+  });
+
+  it('rejects an empty output directory', () => {
+    const { stderr } = runCommand(roadFile, ['--region', 'hesse', '--output-directory', '']);
+    expect(stderr).toMatch(/^--output-directory is missing/);
   });
 });

@@ -84,6 +84,10 @@ describe('readOsmPbf', () => {
     );
   });
 
+  it('names the command for two concatenated files', () => {
+    expect(() => readBytes(Buffer.concat([fileBytes, fileBytes]))).toThrow('"osmium merge"');
+  });
+
   it('rejects a truncated file', () => {
     expect(() => readBytes(fileBytes.subarray(0, -5))).toThrow('file is truncated');
   });

@@ -104,7 +104,7 @@ describe.skipIf(!DATA_DIRECTORY).each(EXTRACTS)('%s', (name) => {
 
 it.skipIf(!DATA_DIRECTORY)("takes the boundary from Geofabrik's polygon of Hesse", () => {
   const boundaryPath = join(DATA_DIRECTORY, 'hesse-boundary.geojson');
-  const region = openRegionPackage(buildExtract('tr-istanbul', boundaryPath));
+  const region = openRegionPackage(buildExtract('hesse-darmstadt', boundaryPath));
   const [kassel, wuerzburg] = [
     { lat: 51.31, lon: 9.49 },
     { lat: 49.79, lon: 9.93 },

@@ -1,4 +1,5 @@
 import { NumberList } from '../numberList.js';
+import type { ProgressReporter } from '../progress.js';
 
 /** OSM IDs exceed 32 bits, so they are grouped by their high part and store only the low part. */
 const IDS_PER_BUCKET = 2 ** 24;
@@ -48,6 +49,7 @@ export class NodeTable {
   constructor(
     references: NodeReferences,
     private readonly junctions: Junctions,
+    progress: ProgressReporter,
   ) {
     let referenceCount = 0;
     for (const bucket of references.buckets.values()) referenceCount += bucket.length;
@@ -55,14 +57,21 @@ export class NodeTable {
     this.lowIds = new Int32Array(referenceCount);
     this.flags = new Uint8Array(referenceCount);
     let nodeCount = 0;
+    let sortedCount = 0;
     for (const [key, bucket] of references.buckets) {
       const start = nodeCount;
       nodeCount = this.appendBucket(bucket.toArray().sort(), start);
       this.bucketRanges.set(key, { start, end: nodeCount });
       references.buckets.delete(key);
+      sortedCount += bucket.length;
+      progress.reportFraction(sortedCount / referenceCount);
     }
     this.xs = new Int32Array(nodeCount);
     this.ys = new Int32Array(nodeCount);
+  }
+
+  get nodeCount(): number {
+    return this.xs.length;
   }
 
   /** Returns -1 for an ID that no way refers to. */

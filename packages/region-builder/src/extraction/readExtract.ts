@@ -3,7 +3,7 @@ import { UNITS_PER_DEGREE } from '@downwind/routing/format';
 import { BuildError } from '../buildError.js';
 import type { OsmHeader, OsmTags } from '../osm/osmTypes.js';
 import { readOsmPbf } from '../osm/readOsmPbf.js';
-import type { ProgressListener } from '../progress.js';
+import type { ProgressReporter } from '../progress.js';
 import { getNodeTypeIndex, NODE_TYPE_KEYS, PLAIN_NODE_TYPE_INDEX } from '../roadModel/nodeTypes.js';
 import { getLineTypeIndex, getRoadClass, WAY_KEYS } from '../roadModel/wayTypes.js';
 import { createExtract, type Extract } from './extract.js';
@@ -24,12 +24,15 @@ export interface ExtractResult {
 }
 
 const PLACE_TYPES = ['city', 'town', 'village'];
+/** An extract lacks a few nodes at its border. Without most of them, the roads are fragments. */
+const MIN_LOCATED_NODE_RATIO = 0.5;
 
 /** Reads the file twice, so that only the nodes of roads and lines are ever in memory. */
-export function readExtract(inputPath: string, onProgress: ProgressListener): ExtractResult {
-  const { references, relations } = readReferences(inputPath, onProgress);
+export function readExtract(inputPath: string, progress: ProgressReporter): ExtractResult {
+  const { references, relations } = readReferences(inputPath, progress);
   const extract = createExtract();
-  const nodes = new NodeTable(references, extract.junctions);
+  progress.startPhase('Indexing nodes');
+  const nodes = new NodeTable(references, extract.junctions, progress);
   const splitter = new WaySplitter(extract, nodes);
   const edgesByWayId = new Map<number, number[]>(
     relations
@@ -37,7 +40,9 @@ export function readExtract(inputPath: string, onProgress: ProgressListener): Ex
       .map((wayId) => [wayId, []]),
   );
   let hasReadWay = false;
+  let locatedNodeCount = 0;
 
+  progress.startPhase('Reading roads');
   const header = readOsmPbf(inputPath, {
     nodeKeys: [...NODE_TYPE_KEYS, 'place'],
     wayKeys: WAY_KEYS,
@@ -50,6 +55,7 @@ export function readExtract(inputPath: string, onProgress: ProgressListener): Ex
       if (index < 0) return;
       const nodeType = tags ? getNodeTypeIndex(tags) : PLAIN_NODE_TYPE_INDEX;
       nodes.setNode(index, toUnits(lon), toUnits(lat), nodeType);
+      locatedNodeCount++;
     },
     onWay(way) {
       hasReadWay = true;
@@ -60,8 +66,9 @@ export function readExtract(inputPath: string, onProgress: ProgressListener): Ex
         wayEdges.push(edge);
       }
     },
-    onProgress: (fraction) => onProgress({ phase: 'Reading roads', fraction }),
+    onProgress: (fraction) => progress.reportFraction(fraction),
   });
+  assertNodesPresent(inputPath, locatedNodeCount, nodes.nodeCount);
 
   const context: RestrictionContext = {
     tailNodes: extract.edges.tailNodes.toArray(),
@@ -74,10 +81,11 @@ export function readExtract(inputPath: string, onProgress: ProgressListener): Ex
 
 function readReferences(
   inputPath: string,
-  onProgress: ProgressListener,
+  progress: ProgressReporter,
 ): { references: NodeReferences; relations: RestrictionRelation[] } {
   const references = new NodeReferences();
   const relations: RestrictionRelation[] = [];
+  progress.startPhase('Scanning ways');
   readOsmPbf(inputPath, {
     wayKeys: WAY_KEYS,
     onWay({ nodeIds, tags }) {
@@ -88,9 +96,16 @@ function readReferences(
       const restriction = parseRestriction(relation);
       if (restriction) relations.push(restriction);
     },
-    onProgress: (fraction) => onProgress({ phase: 'Scanning ways', fraction }),
+    onProgress: (fraction) => progress.reportFraction(fraction),
   });
   return { references, relations };
+}
+
+function assertNodesPresent(inputPath: string, locatedCount: number, nodeCount: number): void {
+  if (locatedCount >= MIN_LOCATED_NODE_RATIO * nodeCount) return;
+  throw new BuildError(
+    `${inputPath}: Contains only ${locatedCount} of the ${nodeCount} nodes of its ways; use an extract that keeps untagged nodes`,
+  );
 }
 
 function addPlace(extract: Extract, lat: number, lon: number, { place, name }: OsmTags): void {

@@ -1,6 +1,7 @@
 import { getOriginBit, getTargetBit } from '@downwind/routing/format';
 
 import { createIndices } from '../numberList.js';
+import type { ProgressReporter } from '../progress.js';
 import type { CostFunction, RoadGraph } from './roadGraph.js';
 
 /** A smaller network is a main one only if it is the largest. */
@@ -15,11 +16,15 @@ export function markConnectedEdges(
   getCost: CostFunction,
   profileIndex: number,
   connectivity: Uint8Array,
+  progress: ProgressReporter,
 ): void {
   const { tailNodes, wayTypes, wayTypeTable } = graph;
   const mainNodes = findMainNodes(graph, getCost);
+  progress.reportFraction(0.25);
   const isReachable = spreadMarks(graph, mainNodes, getCost);
+  progress.reportFraction(0.5);
   const reachesMain = spreadMarks(graph, mainNodes, (directedEdge) => getCost(directedEdge ^ 1));
+  progress.reportFraction(0.75);
   for (let directedEdge = 0; directedEdge < tailNodes.length; directedEdge++) {
     if (wayTypeTable[wayTypes[directedEdge]].costsPerM[profileIndex] === null) continue;
     const edge = directedEdge >> 1;

@@ -4,6 +4,7 @@ import { createCostTable, getLinkCost, type WayType } from '@downwind/routing/fo
 import type { Extract } from '../extraction/extract.js';
 import type { TurnRestriction } from '../extraction/restrictions.js';
 import { groupByKey, type Grouping, invertPermutation, permute } from '../numberList.js';
+import type { ProgressReporter } from '../progress.js';
 import { getExitKind } from '../roadModel/costModel.js';
 import { END_TYPES, getEndTypeIndex } from '../roadModel/nodeTypes.js';
 import { getSpatialOrder } from './spatialOrder.js';
@@ -33,21 +34,31 @@ export interface RoadGraph {
 /** The cost of a directed edge for one profile; `Infinity` where it cannot pass. */
 export type CostFunction = (directedEdge: number) => number;
 
-export function createRoadGraph(extract: Extract, restrictions: TurnRestriction[]): RoadGraph {
+export function createRoadGraph(
+  extract: Extract,
+  restrictions: TurnRestriction[],
+  progress: ProgressReporter,
+): RoadGraph {
   const { junctions, edges } = extract;
   const nodeCount = junctions.xs.length;
   const edgeCount = edges.lengthsM.length;
-  const nodeOrder = getSpatialOrder(junctions.xs.toArray(), junctions.ys.toArray());
+  progress.startPhase('Sorting junctions');
+  const nodeOrder = getSpatialOrder(junctions.xs.toArray(), junctions.ys.toArray(), progress);
+  progress.startPhase('Sorting roads');
   const nodeNumbers = invertPermutation(nodeOrder);
   const unsortedTails = edges.tailNodes.toArray().map((junction) => nodeNumbers[junction]);
   const edgeOrder = groupByKey(edgeCount, nodeCount, (edge) => unsortedTails[2 * edge]).items;
+  progress.reportFraction(0.25);
   const edgeNumbers = invertPermutation(edgeOrder);
   const directedOrder = new Int32Array(2 * edgeCount).map((_, directedEdge) =>
     mapDirectedEdge(edgeOrder, directedEdge),
   );
   const tailNodes = permute(unsortedTails, directedOrder);
+  progress.reportFraction(0.5);
   const wayTypes = permute(edges.wayTypes.toArray(), directedOrder);
   const nodeTypes = permute(junctions.nodeTypes.toArray(), nodeOrder);
+  const endTypes = getEndTypes(extract.wayTypes, wayTypes, tailNodes, nodeTypes);
+  progress.reportFraction(0.75);
   return {
     nodeCount,
     edgeCount,
@@ -63,7 +74,7 @@ export function createRoadGraph(extract: Extract, restrictions: TurnRestriction[
     lengthsM: permute(edges.lengthsM.toArray(), edgeOrder),
     tailNodes,
     wayTypes,
-    endTypes: getEndTypes(extract.wayTypes, wayTypes, tailNodes, nodeTypes),
+    endTypes,
     bearings: permute(edges.bearings.toArray(), directedOrder),
   };
 }

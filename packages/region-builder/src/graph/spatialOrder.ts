@@ -1,4 +1,5 @@
 import { createIndices } from '../numberList.js';
+import type { ProgressReporter } from '../progress.js';
 
 /** In Europe, a unit of `x` is about this much shorter than a unit of `y`. */
 const X_SCALE = 0.65;
@@ -7,20 +8,26 @@ interface Points {
   order: Int32Array;
   xs: Int32Array;
   ys: Int32Array;
+  progress: ProgressReporter | undefined;
 }
 
 /**
  * Returns the point indices in the order of a k-d tree that splits at powers of two. Every aligned
  * run of 2^n points, and so every page, covers a rectangle that overlaps no other run's.
  */
-export function getSpatialOrder(xs: Int32Array, ys: Int32Array): Int32Array {
-  const points = { order: createIndices(xs.length), xs: xs.slice(), ys: ys.slice() };
+export function getSpatialOrder(
+  xs: Int32Array,
+  ys: Int32Array,
+  progress?: ProgressReporter,
+): Int32Array {
+  const points = { order: createIndices(xs.length), xs: xs.slice(), ys: ys.slice(), progress };
   sortRange(points, 0, xs.length);
   return points.order;
 }
 
 function sortRange(points: Points, start: number, end: number): void {
   if (end - start <= 2) return;
+  points.progress?.reportIteration(start, points.order.length);
   const isWide = getSpread(points.xs, start, end) * X_SCALE > getSpread(points.ys, start, end);
   const middle = start + (1 << (31 - Math.clz32(end - start - 1)));
   partitionAt(points, isWide ? points.xs : points.ys, middle, start, end - 1);

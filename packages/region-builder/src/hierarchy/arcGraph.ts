@@ -1,6 +1,7 @@
 import { INFINITE_COST } from '@downwind/routing/format';
 
 import type { CostFunction, RoadGraph } from '../graph/roadGraph.js';
+import type { ProgressReporter } from '../progress.js';
 
 /** The values of an arc in `ArcGraph.arcs`. */
 export const NEIGHBOR = 0;
@@ -25,7 +26,7 @@ export class ArcGraph {
   private readonly capacities: Int32Array;
   private usedArcCount: number;
 
-  constructor(graph: RoadGraph, getCost: CostFunction) {
+  constructor(graph: RoadGraph, getCost: CostFunction, progress: ProgressReporter) {
     const { nodeCount, outgoing, tailNodes } = graph;
     this.nodeCount = nodeCount;
     this.starts = outgoing.starts.slice(0, nodeCount);
@@ -34,6 +35,7 @@ export class ArcGraph {
     this.usedArcCount = tailNodes.length;
     this.arcs = new Int32Array(tailNodes.length * RESERVE_FACTOR * ARC_SIZE);
     for (let directedEdge = 0; directedEdge < tailNodes.length; directedEdge++) {
+      progress.reportIteration(directedEdge, tailNodes.length);
       const from = tailNodes[directedEdge];
       const to = tailNodes[directedEdge ^ 1];
       const cost = getCost(directedEdge);

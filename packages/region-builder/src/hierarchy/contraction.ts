@@ -2,6 +2,7 @@ import { INFINITE_COST } from '@downwind/routing/format';
 import FlatQueue from 'flatqueue';
 
 import { createIndices } from '../numberList.js';
+import type { ProgressReporter } from '../progress.js';
 import { ARC_SIZE, type ArcGraph, IN_COST, NEIGHBOR, OUT_COST } from './arcGraph.js';
 import { type Shortcut, ShortcutFinder } from './shortcutFinder.js';
 
@@ -18,24 +19,26 @@ const ARC_RATIO_WEIGHT = 6;
 const DEGREE_WEIGHT = 0.5;
 /** A node whose priority rose by less than this is contracted without another turn in the queue. */
 const PRIORITY_TOLERANCE = 1;
-const PROGRESS_INTERVAL = 1024;
-
-/** The sweeps contract the minor junctions, and the core consists of the major ones. */
-type ContractionListener = (junctions: 'minor' | 'major', fraction: number) => void;
 
 /**
  * Contracts every node of `graph`, and returns the core in the order of contraction. The core is
  * the part that needs a careful order. Most nodes have a low degree and fall in cheap sweeps.
  */
-export function contractGraph(graph: ArcGraph, onProgress: ContractionListener): Int32Array {
-  const contraction = new Contraction(graph);
-  let remainingNodes = createIndices(graph.nodeCount);
-  SWEEP_DEGREE_LIMITS.forEach((maxDegree, index) => {
-    onProgress('minor', index / SWEEP_DEGREE_LIMITS.length);
-    remainingNodes = contraction.sweepNodes(remainingNodes, maxDegree);
-  });
-  onProgress('major', 0);
-  return contraction.contractCore(remainingNodes, (fraction) => onProgress('major', fraction));
+export function contractGraph(
+  graph: ArcGraph,
+  progress: ProgressReporter,
+  phasePrefix: string,
+): Int32Array {
+  const contraction = new Contraction(graph, progress);
+  progress.startPhase(`${phasePrefix}contracting minor junctions`);
+  let coreNodes = createIndices(graph.nodeCount);
+  for (const maxDegree of SWEEP_DEGREE_LIMITS) {
+    coreNodes = contraction.sweepNodes(coreNodes, maxDegree);
+  }
+  progress.startPhase(`${phasePrefix}ranking major junctions`);
+  const queue = contraction.createCoreQueue(coreNodes);
+  progress.startPhase(`${phasePrefix}contracting major junctions`);
+  return contraction.contractCore(queue);
 }
 
 class Contraction {
@@ -43,7 +46,10 @@ class Contraction {
   /** The length of the longest upward path of contracted nodes that ends at each node. */
   private readonly levels: Uint16Array;
 
-  constructor(private readonly graph: ArcGraph) {
+  constructor(
+    private readonly graph: ArcGraph,
+    private readonly progress: ProgressReporter,
+  ) {
     this.finder = new ShortcutFinder(graph);
     this.levels = new Uint16Array(graph.nodeCount);
   }
@@ -55,6 +61,7 @@ class Contraction {
   sweepNodes(nodes: Int32Array, maxDegree: number): Int32Array {
     const graph = this.graph;
     const hasContractedNeighbor = new Uint8Array(graph.nodeCount);
+    let contractedCount = graph.nodeCount - nodes.length;
     let remainingCount = 0;
     for (const node of nodes) {
       if (graph.degrees[node] > maxDegree || hasContractedNeighbor[node]) {
@@ -62,6 +69,7 @@ class Contraction {
         continue;
       }
       this.contractNode(node, this.finder.findShortcuts(node, SWEEP_SETTLED_LIMIT));
+      this.progress.reportIteration(++contractedCount, graph.nodeCount);
       for (let arc = graph.getStart(node); arc < graph.getEnd(node); arc += ARC_SIZE) {
         hasContractedNeighbor[graph.arcs[arc + NEIGHBOR]] = 1;
       }
@@ -69,17 +77,21 @@ class Contraction {
     return nodes.subarray(0, remainingCount);
   }
 
-  /** Contracts by priority. A node's priority is recomputed only when it is next in the queue. */
-  contractCore(nodes: Int32Array, onProgress: (fraction: number) => void): Int32Array {
+  /** Orders `nodes` by a cheap estimate of their priority. */
+  createCoreQueue(nodes: Int32Array): FlatQueue<number> {
     const queue = new FlatQueue<number>(nodes.length);
     for (const node of nodes) {
       this.levels[node] = 0;
-      queue.push(
-        node,
-        this.getPriority(node, this.finder.findShortcuts(node, ESTIMATE_SETTLED_LIMIT)),
-      );
+      const shortcuts = this.finder.findShortcuts(node, ESTIMATE_SETTLED_LIMIT);
+      queue.push(node, this.getPriority(node, shortcuts));
+      this.progress.reportIteration(queue.length, nodes.length);
     }
-    const order = new Int32Array(nodes.length);
+    return queue;
+  }
+
+  /** Contracts by priority. A node's priority is recomputed only when it is next in the queue. */
+  contractCore(queue: FlatQueue<number>): Int32Array {
+    const order = new Int32Array(queue.length);
     let contractedCount = 0;
     for (let node; (node = queue.pop()) !== undefined;) {
       const shortcuts = this.finder.findShortcuts(node, CORE_SETTLED_LIMIT);
@@ -90,7 +102,7 @@ class Contraction {
       }
       this.contractNode(node, shortcuts);
       order[contractedCount++] = node;
-      if (contractedCount % PROGRESS_INTERVAL === 0) onProgress(contractedCount / nodes.length);
+      this.progress.reportIteration(contractedCount, order.length);
     }
     return order;
   }

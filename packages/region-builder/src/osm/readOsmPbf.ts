@@ -27,6 +27,7 @@ interface Blob {
   endOffset: number;
 }
 
+const SIGNATURE_BYTES = 32;
 const INFLATE_CHUNK_BYTES = 256 * 1024;
 
 /** Streams the elements of an `.osm.pbf` file to `visitor`. Throws a `BuildError` if it is invalid. */
@@ -34,12 +35,15 @@ export function readOsmPbf(path: string, visitor: OsmVisitor): OsmHeader {
   const source = openFileByteSource(path);
   let offset = 0;
   try {
+    assertPbfSignature(source);
     const headerBlob = readBlob(source, offset);
     const header = decodeHeader(headerBlob);
     offset = headerBlob.endOffset;
     while (offset < source.byteLength) {
       const blob = readBlob(source, offset);
-      if (blob.type !== DATA_BLOB_TYPE) throw new Error(`block type is not ${DATA_BLOB_TYPE}`);
+      if (blob.type !== DATA_BLOB_TYPE) {
+        throw new Error(`block type is not ${DATA_BLOB_TYPE}; join files with "osmium merge"`);
+      }
       visitPrimitiveBlock(blob.bytes, visitor);
       offset = blob.endOffset;
       visitor.onProgress?.(offset / source.byteLength);
@@ -47,12 +51,20 @@ export function readOsmPbf(path: string, visitor: OsmVisitor): OsmHeader {
     return header;
   } catch (error) {
     if (error instanceof BuildError || !(error instanceof Error)) throw error;
-    const summary =
-      offset === 0 ? 'Not an OpenStreetMap PBF file' : `Invalid block at byte ${offset}`;
-    throw new BuildError(`${path}: ${summary}: ${error.message}`, { cause: error });
+    throw new BuildError(`${path}: Cannot read the block at byte ${offset}: ${error.message}`, {
+      cause: error,
+    });
   } finally {
     source.close();
   }
+}
+
+/** The format has no magic number, but its first block header starts with the block's type. */
+function assertPbfSignature(source: ByteSource): void {
+  if (Buffer.from(source.readBytes(0, SIGNATURE_BYTES)).includes(HEADER_BLOB_TYPE)) return;
+  throw new BuildError(
+    `${source.name}: Not an OpenStreetMap PBF file; download the .osm.pbf file, or convert OSM XML with "osmium cat"`,
+  );
 }
 
 function readRange(source: ByteSource, offset: number, length: number): Uint8Array {
