@@ -72,6 +72,19 @@ describe('buildRegion', () => {
     });
   });
 
+  it('removes the temporary file of an interrupted build of the same region', () => {
+    runInTemporaryDirectory((directory) => {
+      writeTemporaryFile(directory, 'hesse.db.4711.tmp', 'partial');
+      writeTemporaryFile(directory, 'europe.db.4712.tmp', 'partial');
+      buildRegion(createOptions(directory));
+      expect(readdirSync(directory).sort()).toEqual([
+        'europe.db.4712.tmp',
+        'hesse.db',
+        'input.osm.pbf',
+      ]);
+    });
+  });
+
   it('rejects an extract without roads', () => {
     const data = createOsmData({ ways: [createWay({ waterway: 'river' }, '0,0 100,0')] });
     expect(() => buildFile(encodeOsmPbf(data))).toThrow('input.osm.pbf: Contains no roads');

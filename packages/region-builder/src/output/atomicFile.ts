@@ -1,5 +1,13 @@
-import { closeSync, fsyncSync, mkdirSync, openSync, renameSync, rmSync } from 'node:fs';
-import { dirname } from 'node:path';
+import {
+  closeSync,
+  fsyncSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
+import { basename, dirname, join } from 'node:path';
 
 /** The file at `path` changes only if `writeContent` returns, and then all at once. */
 export function writeFileAtomically<Result>(
@@ -7,6 +15,7 @@ export function writeFileAtomically<Result>(
   writeContent: (descriptor: number) => Result,
 ): Result {
   mkdirSync(dirname(path), { recursive: true });
+  removeTemporaryFiles(path);
   const temporaryPath = `${path}.${process.pid}.tmp`;
   const descriptor = openSync(temporaryPath, 'w');
   try {
@@ -17,5 +26,13 @@ export function writeFileAtomically<Result>(
   } finally {
     closeSync(descriptor);
     rmSync(temporaryPath, { force: true });
+  }
+}
+
+/** An interrupted process leaves its temporary file behind, which can have gigabytes. */
+function removeTemporaryFiles(path: string): void {
+  for (const name of readdirSync(dirname(path))) {
+    const targetName = /^(.*)\.\d+\.tmp$/.exec(name)?.[1];
+    if (targetName === basename(path)) rmSync(join(dirname(path), name), { force: true });
   }
 }
