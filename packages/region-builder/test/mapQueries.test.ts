@@ -68,6 +68,10 @@ describe('places', () => {
     expect(region.findPlaces(everything).map(({ name }) => name)).toEqual(['Messel']);
   });
 
+  it('leaves out a village just outside the viewport', () => {
+    expect(region.findPlaces(createViewport([-100, -100], [1000, 995]))).toEqual([]);
+  });
+
   it('finds the nearest one', () => {
     expect(region.findNearestPlace(toCoordinates([0, 14000]), 50_000)?.name).toBe('Frankfurt');
   });

@@ -1,6 +1,6 @@
 import { UNITS_PER_DEGREE } from './format/layout.js';
 import { LINE_TYPES } from './format/pageSchemas.js';
-import { getDistanceM, toLatLon } from './geometry.js';
+import { getDistanceM } from './geometry.js';
 import type { MapLine, MapLineClass, Place } from './regionPackage.js';
 import type { BoundingBox, LatLon } from './route.js';
 import { createLocalPlane, getBoxAround } from './snapping/localPlane.js';
@@ -69,7 +69,13 @@ export function findNearestPlace(
 function findPlacesInBox({ places }: RegionData, box: Box): Place[] {
   const matches: Place[] = [];
   places.visitPolylines(box, (_page, _index, id) => {
-    matches.push({ name: places.getName(id), ...toLatLon(places.getGeometry(id)[0]) });
+    const [x, y] = places.getCoordinates(id);
+    if (x < box.minX || x > box.maxX || y < box.minY || y > box.maxY) return;
+    matches.push({
+      name: places.getName(id),
+      lat: y / UNITS_PER_DEGREE,
+      lon: x / UNITS_PER_DEGREE,
+    });
   });
   return matches;
 }

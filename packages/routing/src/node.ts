@@ -12,8 +12,8 @@ export function openFileByteSource(path: string): FileByteSource {
     name: path,
     byteLength: fstatSync(descriptor).size,
     readBytes(offset, length) {
-      // Small buffers come from Node's pool. The view has only the bytes that were read.
-      const bytes = Buffer.allocUnsafe(length);
+      // A cached page keeps its buffer alive, so the buffer must not come from Node's shared pool.
+      const bytes = Buffer.allocUnsafeSlow(length);
       const readCount = readSync(descriptor, bytes, 0, length, offset);
       return new Uint8Array(bytes.buffer, bytes.byteOffset, readCount);
     },

@@ -1,11 +1,11 @@
-import { PAGE_MASK, PAGE_SHIFT, UNITS_PER_DEGREE } from './format/layout.js';
+import { UNITS_PER_DEGREE } from './format/layout.js';
 import { getDistanceM } from './geometry.js';
 import type { ByteSource } from './regionPackage.js';
 import type { RouteRequest } from './route.js';
 import { LinkSearch } from './search/linkSearch.js';
 import { type PathSearch, planPath, searchWithHierarchy } from './search/planPath.js';
 import type { Path, SearchProblem } from './search/searchProblem.js';
-import { getEdge, isReversed } from './storage/links.js';
+import { getEdge, getNodeLinks, isReversed } from './storage/links.js';
 import { openRegionData, type RegionData } from './storage/regionData.js';
 
 /** Both methods throw like `RegionPackage.findRoute`. Their results must be equal. */
@@ -38,8 +38,7 @@ function searchWithStraightLine(problem: SearchProblem, { to }: RouteRequest): P
 }
 
 function getNodeDistanceM(data: RegionData, node: number, to: RouteRequest['to']): number {
-  const { linkStarts, directedEdges } = data.links.getPage(node >> PAGE_SHIFT);
-  const directedEdge = directedEdges[linkStarts[node & PAGE_MASK]];
+  const [{ directedEdge }] = getNodeLinks(data, node);
   const coordinates = data.edges.getCoordinates(getEdge(directedEdge));
   const index = isReversed(directedEdge) ? coordinates.length - 2 : 0;
   const point = {

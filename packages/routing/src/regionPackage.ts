@@ -48,7 +48,7 @@ export interface RegionPackage {
   containsPoint(point: LatLon): boolean;
   /** Throws a `RoutingError` with code `no_road_data` or `no_route`. */
   findRoute(request: RouteRequest): Route;
-  /** Lines that touch the viewport, for the offline map. All classes by default. */
+  /** Lines in and just around the viewport, for the offline map. All classes by default. */
   findLines(viewport: BoundingBox, lineClasses?: readonly MapLineClass[]): MapLine[];
   /** Villages, towns and cities in the viewport. */
   findPlaces(viewport: BoundingBox): Place[];

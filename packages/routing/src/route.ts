@@ -85,7 +85,10 @@ export interface Maneuver {
   direction: TurnDirection;
   /** Kind of the way that follows the maneuver. */
   wayKind: WayKind;
-  /** Name or road number of the way that follows the maneuver; for a ramp, of the road after it. */
+  /**
+   * Name or road number of the way that follows the maneuver; for a ramp, of the road after it.
+   * Omitted for a turn or fork that stays on the same road.
+   */
   wayName?: string;
   /** Set for `roundabout`; counts from 1. */
   exitNumber?: number;

@@ -74,13 +74,14 @@ export class PackageWriter {
     writeSync(this.descriptor, preamble, 0, PREAMBLE_BYTES, 0);
   }
 
-  private writePage(bytes: Uint8Array, pageIndex: number, reference: Buffer): void {
+  private writePage(words: Int32Array, pageIndex: number, reference: Buffer): void {
+    const bytes = new Uint8Array(words.buffer);
     if (bytes.length > MAX_PAGE_BYTES) {
       throw new BuildError(`A page has ${bytes.length} bytes; the limit is ${MAX_PAGE_BYTES}`);
     }
     reference.writeDoubleLE(this.sizeBytes, PAGE_REFERENCE.offset);
     reference.writeUint32LE(bytes.length, PAGE_REFERENCE.length);
-    reference.writeInt32LE(getPageChecksum(bytes, pageIndex), PAGE_REFERENCE.checksum);
+    reference.writeInt32LE(getPageChecksum(words, pageIndex), PAGE_REFERENCE.checksum);
     this.appendBytes(bytes);
   }
 

@@ -2,6 +2,8 @@ import {
   HIERARCHY_PAGE,
   INFINITE_COST,
   ITEMS_PER_PAGE,
+  PAGE_MASK,
+  PAGE_SHIFT,
   type SectionLocation,
 } from '@downwind/routing/format';
 
@@ -31,16 +33,15 @@ export function writeHierarchy(
   const vertices = createIndices(graph.nodeCount);
   coreNodes.forEach((node, index) => (vertices[node] = nodePageCount * ITEMS_PER_PAGE + index));
 
-  /** Arcs to vertices near the previous one come first, which keeps the stored deltas small. */
+  /** The search stops at the first arc whose upward cost is too high. */
   function appendUpwardArcs(page: Page, node: number): void {
     const { arcs } = graph;
-    const previousVertex = page.upperVertices.at(-1) ?? 0;
-    const getDelta = (arc: number): number =>
-      Math.abs(vertices[arcs[arc + NEIGHBOR]] - previousVertex);
     const upwardArcs: number[] = [];
-    for (let arc = graph.getStart(node); arc < graph.getEnd(node); arc += ARC_SIZE)
+    for (let arc = graph.getStart(node); arc < graph.getEnd(node); arc += ARC_SIZE) {
       upwardArcs.push(arc);
-    for (const arc of upwardArcs.sort((first, second) => getDelta(first) - getDelta(second))) {
+    }
+    upwardArcs.sort((first, second) => arcs[first + OUT_COST] - arcs[second + OUT_COST]);
+    for (const arc of upwardArcs) {
       appendArc(page, vertices[arcs[arc + NEIGHBOR]], arcs[arc + OUT_COST], arcs[arc + IN_COST]);
     }
   }
@@ -52,6 +53,7 @@ export function writeHierarchy(
     const [start, end] = isCorePage
       ? getPageRange(pageIndex - nodePageCount, coreNodes.length)
       : getPageRange(pageIndex, graph.nodeCount);
+    page.upperPages.push(pageIndex);
     page.arcStarts.push(0);
     for (let index = start; index < end; index++) {
       if (isCorePage) appendUpwardArcs(page, coreNodes[index]);
@@ -75,9 +77,12 @@ function sortWithinTiers(coreOrder: Int32Array): Int32Array {
 }
 
 function appendArc(page: Page, upperVertex: number, upCost: number, downCost: number): void {
-  page.upperVertices.push(upperVertex);
+  const upperPage = upperVertex >> PAGE_SHIFT;
+  if (!page.upperPages.includes(upperPage)) page.upperPages.push(upperPage);
+  const slot = page.upperPages.indexOf(upperPage);
+  page.upperVertices.push((slot << PAGE_SHIFT) | (upperVertex & PAGE_MASK));
   page.upCosts.push(toStoredCost(upCost));
-  page.downCosts.push(toStoredCost(downCost) - toStoredCost(upCost));
+  page.downCostOffsets.push(toStoredCost(downCost) - toStoredCost(upCost));
 }
 
 function toStoredCost(cost: number): number {

@@ -12,26 +12,34 @@ export function writeLinks(writer: PackageWriter, graph: RoadGraph): SectionLoca
   return writer.writeSection(LINK_PAGE, getPageCount(graph.nodeCount), (pageIndex) => {
     const page = createColumns(LINK_PAGE);
     const [start, end] = getPageRange(pageIndex, graph.nodeCount);
+    page.baseNode = start;
+    page.baseDirectedEdge = getMedianEdge(graph, start, end);
     page.linkStarts.push(0);
     for (let node = start; node < end; node++) {
       for (const link of automaton.getLinks(node)) {
         const directedEdge = getDirectedEdge(link);
-        page.directedEdges.push(directedEdge);
-        page.headNodes.push(graph.tailNodes[directedEdge ^ 1]);
+        page.directedEdgeOffsets.push(directedEdge - page.baseDirectedEdge);
+        page.headNodeOffsets.push(graph.tailNodes[directedEdge ^ 1] - start);
         page.lengthsM.push(graph.lengthsM[directedEdge >> 1]);
         page.wayTypes.push(graph.wayTypes[directedEdge]);
         page.endTypes.push(graph.endTypes[directedEdge]);
         page.bearings.push(graph.bearings[directedEdge]);
         page.forbiddenTurns.push(automaton.getForbiddenTurns(link));
       }
-      page.linkStarts.push(page.directedEdges.length);
+      page.linkStarts.push(page.lengthsM.length);
     }
     // No road in Europe leads from left-hand to right-hand traffic, so one node decides the page.
     const point = {
       lat: graph.ys[start] / UNITS_PER_DEGREE,
       lon: graph.xs[start] / UNITS_PER_DEGREE,
     };
-    page.drivingSides.push(Number(hasLeftHandTraffic(point)));
+    page.drivingSide = Number(hasLeftHandTraffic(point));
     return page;
   });
+}
+
+/** Few of a page's edges are far from the median of those that leave its nodes. */
+function getMedianEdge({ outgoing }: RoadGraph, startNode: number, endNode: number): number {
+  const directedEdges = outgoing.items.slice(outgoing.starts[startNode], outgoing.starts[endNode]);
+  return directedEdges.sort()[directedEdges.length >> 1];
 }

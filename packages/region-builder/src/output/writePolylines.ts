@@ -1,10 +1,7 @@
 import {
-  BOX_PAGE,
-  BOXES_PER_PAGE,
-  getBoxLevelSizes,
   POLYLINE_PAGE,
   type PolylineSectionLocation,
-  type SectionLocation,
+  VALUES_PER_BOX,
 } from '@downwind/routing/format';
 import { PbfWriter } from 'pbf';
 
@@ -12,12 +9,12 @@ import type { Features } from '../extraction/extract.js';
 import type { Polyline, PolylineStore } from '../extraction/polylineStore.js';
 import type { RoadGraph } from '../graph/roadGraph.js';
 import { getSpatialOrder } from '../graph/spatialOrder.js';
+import { type Box, fillBoxes, getBox, writeBoxTree } from './boxTree.js';
 import { appendCodeUnits, createColumns, type PageColumns } from './columnEncoder.js';
 import type { PackageWriter } from './packageWriter.js';
 import { getPageCount, getPageRange } from './pageRanges.js';
 
 type Page = PageColumns<typeof POLYLINE_PAGE>;
-type Boxes = PageColumns<typeof BOX_PAGE>;
 
 export function writeEdges(
   writer: PackageWriter,
@@ -29,7 +26,9 @@ export function writeEdges(
     const forwardType = graph.wayTypes[2 * edge];
     const isForwardClosed = graph.wayTypeTable[forwardType].access === 'closed';
     page.types.push(isForwardClosed ? graph.wayTypes[2 * edge + 1] : forwardType);
-    page.startNodes.push(graph.tailNodes[2 * edge]);
+    const startNode = graph.tailNodes[2 * edge];
+    if (page.startNodeOffsets.length === 0) page.baseNode = startNode;
+    page.startNodeOffsets.push(startNode - page.baseNode);
     page.connectivity.push(connectivity[edge]);
     return polylines.getPolyline(graph.addresses[edge]);
   });
@@ -53,18 +52,20 @@ function writePolylines(
   itemCount: number,
   appendAttributes: (page: Page, id: number) => Polyline,
 ): PolylineSectionLocation {
-  const pageBoxes = createColumns(BOX_PAGE);
+  const pageBoxes: Box[] = [];
   const pages = writer.writeSection(POLYLINE_PAGE, getPageCount(itemCount), (pageIndex) => {
     const page = createColumns(POLYLINE_PAGE);
     const [start, end] = getPageRange(pageIndex, itemCount);
     const polylines: Polyline[] = [];
     for (let id = start; id < end; id++) polylines.push(appendAttributes(page, id));
+    pageBoxes.push(
+      fillBoxes(
+        page,
+        polylines.map(({ xs, ys }) => getBox(xs, ys)),
+      ),
+    );
     fillPoints(page, polylines);
     fillNames(page, polylines);
-    const boxes = createColumns(BOX_PAGE);
-    for (const { xs, ys } of polylines)
-      appendUnion(boxes, { minXs: xs, minYs: ys, maxXs: xs, maxYs: ys });
-    appendUnion(pageBoxes, boxes);
     return page;
   });
   return { pages, boxes: writeBoxTree(writer, pageBoxes) };
@@ -73,16 +74,16 @@ function writePolylines(
 function fillPoints(page: Page, polylines: Polyline[]): void {
   const writer = new PbfWriter();
   page.byteStarts.push(0);
-  for (const { xs, ys } of polylines) {
-    page.firstXs.push(xs[0]);
-    page.firstYs.push(ys[0]);
-    for (let point = 1; point < xs.length; point++) {
-      writer.writeSVarint(xs[point] - xs[point - 1]);
-      writer.writeSVarint(ys[point] - ys[point - 1]);
+  polylines.forEach(({ xs, ys }, index) => {
+    const cornerX = page.gridX + page.boxes[index * VALUES_PER_BOX] * page.cellSize;
+    const cornerY = page.gridY + page.boxes[index * VALUES_PER_BOX + 1] * page.cellSize;
+    for (let point = 0; point < xs.length; point++) {
+      writer.writeSVarint(xs[point] - (point > 0 ? xs[point - 1] : cornerX));
+      writer.writeSVarint(ys[point] - (point > 0 ? ys[point - 1] : cornerY));
     }
     page.byteStarts.push(writer.pos);
-  }
-  page.pointBytes = writer.finish();
+  });
+  page.pointBytes = Array.from(writer.finish());
 }
 
 function fillNames(page: Page, polylines: Polyline[]): void {
@@ -93,32 +94,4 @@ function fillNames(page: Page, polylines: Polyline[]): void {
     appendCodeUnits(page.nameCodeUnits, name);
     page.nameStarts.push(page.nameCodeUnits.length);
   }
-}
-
-/** Writes the levels from the lowest to the root. */
-function writeBoxTree(writer: PackageWriter, leafBoxes: Boxes): SectionLocation {
-  const pages: Boxes[] = [];
-  let childBoxes = leafBoxes;
-  for (const levelSize of getBoxLevelSizes(leafBoxes.minXs.length)) {
-    const levelBoxes = createColumns(BOX_PAGE);
-    for (let pageIndex = 0; pageIndex < levelSize; pageIndex++) {
-      const page = sliceBoxes(childBoxes, pageIndex * BOXES_PER_PAGE, BOXES_PER_PAGE);
-      pages.push(page);
-      appendUnion(levelBoxes, page);
-    }
-    childBoxes = levelBoxes;
-  }
-  return writer.writeSection(BOX_PAGE, pages.length, (pageIndex) => pages[pageIndex]);
-}
-
-function sliceBoxes({ minXs, minYs, maxXs, maxYs }: Boxes, start: number, count: number): Boxes {
-  const slice = (values: number[]): number[] => values.slice(start, start + count);
-  return { minXs: slice(minXs), minYs: slice(minYs), maxXs: slice(maxXs), maxYs: slice(maxYs) };
-}
-
-function appendUnion(unions: Boxes, boxes: Boxes): void {
-  unions.minXs.push(boxes.minXs.reduce((min, value) => Math.min(min, value)));
-  unions.minYs.push(boxes.minYs.reduce((min, value) => Math.min(min, value)));
-  unions.maxXs.push(boxes.maxXs.reduce((max, value) => Math.max(max, value)));
-  unions.maxYs.push(boxes.maxYs.reduce((max, value) => Math.max(max, value)));
 }

@@ -1,5 +1,5 @@
 /** The package format, for the builder. */
-export type { ColumnEncoding, Columns, PageSchema } from './columns.js';
+export * from './columns.js';
 export * from './costs.js';
 export * from './header.js';
 export * from './layout.js';

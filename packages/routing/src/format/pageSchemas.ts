@@ -2,7 +2,7 @@ import type { MapLineClass } from '../regionPackage.js';
 import type { PageSchema } from './columns.js';
 
 /** The header as JSON text. */
-export const HEADER_PAGE = { codeUnits: 'unsigned' } as const satisfies PageSchema;
+export const HEADER_PAGE = { codeUnits: 'column' } as const satisfies PageSchema;
 
 /**
  * The links that leave each node. A link is one direction of an edge: `directedEdge` is
@@ -11,60 +11,67 @@ export const HEADER_PAGE = { codeUnits: 'unsigned' } as const satisfies PageSche
  * is a copy that carries the state of a via-way turn restriction.
  */
 export const LINK_PAGE = {
+  /** 1 in left-hand traffic. */
+  drivingSide: 'scalar',
+  /** The bases of `directedEdgeOffsets` and `headNodeOffsets`. */
+  baseDirectedEdge: 'scalar',
+  baseNode: 'scalar',
   /** Node `i` owns the links from `linkStarts[i]` to before `linkStarts[i + 1]`. */
-  linkStarts: 'delta',
-  directedEdges: 'delta',
-  headNodes: 'delta',
-  lengthsM: 'unsigned',
-  wayTypes: 'unsigned',
-  endTypes: 'sparse',
+  linkStarts: 'column',
+  directedEdgeOffsets: 'column',
+  headNodeOffsets: 'column',
+  lengthsM: 'column',
+  wayTypes: 'column',
+  endTypes: 'column',
   /** The direction in which the link leaves its node, in bearing steps. */
-  bearings: 'unsigned',
+  bearings: 'column',
   /** Bit `n` forbids continuing onto the head node's link `n`. */
-  forbiddenTurns: 'sparse',
-  /** One value for the page: 1 in left-hand traffic. */
-  drivingSides: 'unsigned',
+  forbiddenTurns: 'column',
 } as const satisfies PageSchema;
 
 /**
  * The upward arcs of each vertex of a contraction hierarchy. Vertex `n` is node `n`; the vertices
- * of the core follow on pages of their own.
+ * of the core follow on pages of their own. A vertex's arcs are sorted by their upward cost, and
+ * those without one come last.
  */
 export const HIERARCHY_PAGE = {
-  arcStarts: 'delta',
-  upperVertices: 'delta',
+  arcStarts: 'column',
+  /** The pages that the arcs lead to. The first one is this page. */
+  upperPages: 'column',
+  /** `slot << PAGE_SHIFT | index`, for vertex `index` of page `upperPages[slot]`. */
+  upperVertices: 'column',
   /** 1 plus the cost from the vertex to the upper vertex; 0 if that direction has no arc. */
-  upCosts: 'unsigned',
-  /** The same for the opposite direction, stored as the difference from `upCosts`. */
-  downCosts: 'sparse',
+  upCosts: 'column',
+  /** The same for the opposite direction, minus the value in `upCosts`. */
+  downCostOffsets: 'column',
 } as const satisfies PageSchema;
 
-/** Named polylines. A place is a polyline of one point. */
-export const POLYLINE_PAGE = {
-  firstXs: 'delta',
-  firstYs: 'delta',
-  /** Polyline `i` owns `pointBytes` from `byteStarts[i]` to before `byteStarts[i + 1]`. */
-  byteStarts: 'delta',
-  /** The steps to the further points, as zigzag varints of `x` and `y` in turn. */
-  pointBytes: 'bytes',
-  /** Index into `nameStarts`. A polyline without a name has the empty name. */
-  nameIndices: 'unsigned',
-  nameStarts: 'delta',
-  nameCodeUnits: 'unsigned',
-  /** For an edge, the way type of an open direction. For a line, an index into `LINE_TYPES`. */
-  types: 'unsigned',
-  /** Edges only: the node at the first point. */
-  startNodes: 'delta',
-  /** Edges only: see `getOriginBit` and `getTargetBit`. */
-  connectivity: 'unsigned',
-} as const satisfies PageSchema;
-
-/** Bounding boxes of the pages one level below. */
+/** Bounding boxes, rounded outward to the cells of a grid that covers all of them. */
 export const BOX_PAGE = {
-  minXs: 'delta',
-  minYs: 'delta',
-  maxXs: 'delta',
-  maxYs: 'delta',
+  gridX: 'scalar',
+  gridY: 'scalar',
+  cellSize: 'scalar',
+  boxes: 'column',
+} as const satisfies PageSchema;
+
+/** Named polylines, each with its box. A place is a polyline of one point. */
+export const POLYLINE_PAGE = {
+  ...BOX_PAGE,
+  /** Polyline `i` owns `pointBytes` from `byteStarts[i]` to before `byteStarts[i + 1]`. */
+  byteStarts: 'column',
+  /** The steps from the box's lower corner to each point in turn: zigzag varints of `x` and `y`. */
+  pointBytes: 'column',
+  /** Index into `nameStarts`. A polyline without a name has the empty name. */
+  nameIndices: 'column',
+  nameStarts: 'column',
+  nameCodeUnits: 'column',
+  /** For an edge, the way type of an open direction. For a line, an index into `LINE_TYPES`. */
+  types: 'column',
+  /** Edges only: the node at the first point is `baseNode` plus its offset. */
+  baseNode: 'scalar',
+  startNodeOffsets: 'column',
+  /** Edges only: see `getOriginBit` and `getTargetBit`. */
+  connectivity: 'column',
 } as const satisfies PageSchema;
 
 export interface LineType {

@@ -56,7 +56,7 @@ export function getRestriction(access: Access): AccessRestriction | undefined {
 }
 
 export function isLeftHandTraffic(link: Link): boolean {
-  return link.page.drivingSides[0] === 1;
+  return link.page.drivingSide === 1;
 }
 
 /** A U-turn crosses the opposite lane. */

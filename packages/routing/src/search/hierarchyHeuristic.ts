@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import { PAGE_MASK, PAGE_SHIFT } from '../format/layout.js';
+import { ITEMS_PER_PAGE, PAGE_MASK, PAGE_SHIFT } from '../format/layout.js';
 import {
   type HierarchyPage,
   type HierarchySection,
@@ -35,28 +35,28 @@ export class HierarchyHeuristic implements Heuristic {
   getPotential(node: number): number {
     const page = this.hierarchy.getPage(node >> PAGE_SHIFT);
     const potential = page.potentials[node & PAGE_MASK];
-    return potential === UNKNOWN_POTENTIAL ? this.computePotential(page, node) : potential;
+    return potential === UNKNOWN_POTENTIAL
+      ? this.computePotential(page, node & PAGE_MASK)
+      : potential;
   }
 
   /**
    * The recursion depth is at most the number of levels in the hierarchy. Here and below, an arc
    * within the page needs no call, which matters without a JIT.
    */
-  private computePotential(page: HierarchyPage, vertex: number): number {
-    const { arcStarts, upperVertices, upCosts } = page;
-    const index = vertex & PAGE_MASK;
-    const pageIndex = vertex >> PAGE_SHIFT;
+  private computePotential(page: HierarchyPage, index: number): number {
+    const { arcStarts, upperPages, upperVertices, upCosts } = page;
     let potential = page.downwardCosts[index];
     for (let arc = arcStarts[index], end = arcStarts[index + 1]; arc < end; arc++) {
-      const upCost = upCosts[arc];
-      if (upCost >= potential) continue;
+      const upCost = upCosts[arc] - 1;
+      // The arcs are sorted by `upCost`.
+      if (upCost < 0 || upCost >= potential) break;
       const upper = upperVertices[arc];
-      const upperPageIndex = upper >> PAGE_SHIFT;
       const upperPage =
-        upperPageIndex === pageIndex ? page : this.hierarchy.getPage(upperPageIndex);
+        upper < ITEMS_PER_PAGE ? page : this.hierarchy.getPage(upperPages[upper >> PAGE_SHIFT]);
       let upperPotential = upperPage.potentials[upper & PAGE_MASK];
       if (upperPotential === UNKNOWN_POTENTIAL) {
-        upperPotential = this.computePotential(upperPage, upper);
+        upperPotential = this.computePotential(upperPage, upper & PAGE_MASK);
       }
       if (upCost + upperPotential < potential) potential = upCost + upperPotential;
     }
@@ -67,22 +67,23 @@ export class HierarchyHeuristic implements Heuristic {
   /** One step of Dijkstra's algorithm, backward over the downward arcs. */
   private settleVertex(vertex: number, cost: number): void {
     const index = vertex & PAGE_MASK;
-    const pageIndex = vertex >> PAGE_SHIFT;
-    const page = this.hierarchy.getPage(pageIndex);
+    const page = this.hierarchy.getPage(vertex >> PAGE_SHIFT);
     if (cost > page.downwardCosts[index]) return;
-    const { arcStarts, upperVertices, upCosts, downCosts } = page;
+    const { arcStarts, upperPages, upperVertices, upCosts, downCostOffsets } = page;
     for (let arc = arcStarts[index], end = arcStarts[index + 1]; arc < end; arc++) {
       const upper = upperVertices[arc];
-      const upperPageIndex = upper >> PAGE_SHIFT;
-      const upperPage =
-        upperPageIndex === pageIndex ? page : this.hierarchy.getPage(upperPageIndex);
-      const knownCost = upperPage.downwardCosts[upper & PAGE_MASK];
+      const upperPageIndex = upperPages[upper >> PAGE_SHIFT];
+      const upperIndex = upper & PAGE_MASK;
+      const { downwardCosts } =
+        upper < ITEMS_PER_PAGE ? page : this.hierarchy.getPage(upperPageIndex);
+      const knownCost = downwardCosts[upperIndex];
+      const upCost = upCosts[arc] - 1;
       // Stalling: a cheaper path over an upper vertex shows that no shortest path descends here.
-      if (knownCost + upCosts[arc] < cost) return;
-      const upperCost = cost + downCosts[arc];
-      if (upperCost >= knownCost) continue;
-      upperPage.downwardCosts[upper & PAGE_MASK] = upperCost;
-      this.queue.push(upper, upperCost);
+      if (upCost >= 0 && knownCost + upCost < cost) return;
+      const downCost = upCost + downCostOffsets[arc];
+      if (downCost < 0 || cost + downCost >= knownCost) continue;
+      downwardCosts[upperIndex] = cost + downCost;
+      this.queue.push((upperPageIndex << PAGE_SHIFT) + upperIndex, cost + downCost);
     }
   }
 }

@@ -5,7 +5,7 @@ import { PAGE_MASK, PAGE_SHIFT } from '../format/layout.js';
 import type { Origin } from '../snapping/origins.js';
 import { isBlocked } from '../snapping/roadBlocks.js';
 import type { Target } from '../snapping/targets.js';
-import { getLink, getOppositeEdge } from '../storage/links.js';
+import { getDirectedEdge, getHeadNode, getLink, getOppositeEdge } from '../storage/links.js';
 import type { LinkPage } from '../storage/regionData.js';
 import {
   getApproachCost,
@@ -27,9 +27,18 @@ interface Label {
   target: Target | null;
 }
 
-/** A* over links rather than nodes, so that a turn can have a cost or be forbidden. */
+/**
+ * A* over links rather than nodes, so that a turn can have a cost or be forbidden. The heuristic is
+ * almost exact, so a new label mostly has the same estimate as its parent. The search follows such
+ * labels depth-first, and computes the potentials of the side roads only if it must return to them.
+ */
 export class LinkSearch {
+  /** Labels by their estimate: the cost plus the potential. */
   private readonly queue = new FlatQueue<Label>();
+  /** Labels whose potential is not computed yet. */
+  private readonly newLabels: Label[] = [];
+  /** No path costs less than this. */
+  private lowerBound = 0;
   private readonly targetsByDirectedEdge = new Map<number, Target[]>();
 
   constructor(
@@ -47,13 +56,25 @@ export class LinkSearch {
   findPath(maxSettledCount: number): Path | null {
     for (const origin of this.problem.origins) this.addOrigin(origin);
     let settledCount = 0;
-    for (let label; settledCount < maxSettledCount && (label = this.queue.pop());) {
+    for (let label; settledCount < maxSettledCount && (label = this.popBestLabel());) {
       if (label.target) return this.createPath(label, label.target);
       if (label.cost > label.page.costs[label.index]) continue;
       this.expandLabel(label);
       settledCount++;
     }
     return null;
+  }
+
+  private popBestLabel(): Label | undefined {
+    for (let label; (label = this.newLabels.pop());) {
+      const potential = label.target
+        ? 0
+        : this.heuristic.getPotential(getHeadNode(label.page, label.index));
+      if (label.cost + potential <= this.lowerBound) return label;
+      if (potential < INFINITE_COST) this.queue.push(label, label.cost + potential);
+    }
+    this.lowerBound = this.queue.peekValue() ?? Infinity;
+    return this.queue.pop();
   }
 
   private addOrigin(origin: Origin): void {
@@ -65,7 +86,7 @@ export class LinkSearch {
       if (isBlocked(blocks, directedEdge, fraction, target.fraction)) continue;
       const travelCost = getPartialCost(profile, link, target.fraction - fraction);
       const cost = origin.cost + travelCost + target.cost;
-      this.queue.push({ page, index, cost, origin, parent: null, target }, cost);
+      this.newLabels.push({ page, index, cost, origin, parent: null, target });
     }
     if (isBlocked(blocks, directedEdge, fraction, 1)) return;
     const endCost = profile.endCosts[page.endTypes[index]];
@@ -75,20 +96,21 @@ export class LinkSearch {
 
   private expandLabel(label: Label): void {
     const { data, profile, blocks } = this.problem;
-    const node = label.page.headNodes[label.index];
+    const node = getHeadNode(label.page, label.index);
     const forbiddenTurns = label.page.forbiddenTurns[label.index];
-    const backEdge = getOppositeEdge(label.page.directedEdges[label.index]);
+    const backEdge = getOppositeEdge(getDirectedEdge(label.page, label.index));
     const page = data.links.getPage(node >> PAGE_SHIFT);
-    const { directedEdges, bearings, lengthsM, wayTypes, endTypes } = page;
+    const { baseDirectedEdge, directedEdgeOffsets, bearings, lengthsM, wayTypes, endTypes } = page;
     const start = page.linkStarts[node & PAGE_MASK];
     const end = page.linkStarts[(node & PAGE_MASK) + 1];
     let backIndex = start;
-    while (backIndex < end - 1 && directedEdges[backIndex] !== backEdge) backIndex++;
+    while (backIndex < end - 1 && baseDirectedEdge + directedEdgeOffsets[backIndex] !== backEdge)
+      backIndex++;
 
     for (let index = start; index < end; index++) {
       if (profile.costsPerM[wayTypes[index]] === Infinity) continue;
       if ((forbiddenTurns >> (index - start)) & 1) continue;
-      const directedEdge = directedEdges[index];
+      const directedEdge = baseDirectedEdge + directedEdgeOffsets[index];
       const turnCost =
         directedEdge === backEdge
           ? getUTurnCost(end - start)
@@ -111,16 +133,14 @@ export class LinkSearch {
   ): void {
     if (cost >= page.costs[index]) return;
     page.costs[index] = cost;
-    const potential = this.heuristic.getPotential(page.headNodes[index]);
-    if (potential >= INFINITE_COST) return;
-    this.queue.push({ page, index, cost, origin, parent, target: null }, cost + potential);
+    this.newLabels.push({ page, index, cost, origin, parent, target: null });
   }
 
   private relaxTarget(target: Target, entryCost: number, parent: Label): void {
     const { page, index, directedEdge } = target.link;
     if (isBlocked(this.problem.blocks, directedEdge, 0, target.fraction)) return;
     const cost = entryCost + getApproachCost(this.problem.profile, target);
-    this.queue.push({ page, index, cost, origin: parent.origin, parent, target }, cost);
+    this.newLabels.push({ page, index, cost, origin: parent.origin, parent, target });
   }
 
   private createPath(lastLabel: Label, target: Target): Path {

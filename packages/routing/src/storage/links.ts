@@ -33,12 +33,20 @@ export function orientFraction(directedEdge: number, fraction: number): number {
   return isReversed(directedEdge) ? 1 - fraction : fraction;
 }
 
+export function getDirectedEdge(page: LinkPage, index: number): number {
+  return page.baseDirectedEdge + page.directedEdgeOffsets[index];
+}
+
+export function getHeadNode(page: LinkPage, index: number): number {
+  return page.baseNode + page.headNodeOffsets[index];
+}
+
 export function getLink({ header }: RegionData, page: LinkPage, index: number): Link {
   return {
     page,
     index,
-    directedEdge: page.directedEdges[index],
-    headNode: page.headNodes[index],
+    directedEdge: getDirectedEdge(page, index),
+    headNode: getHeadNode(page, index),
     lengthM: page.lengthsM[index],
     wayType: header.wayTypes[page.wayTypes[index]],
     endType: header.endTypes[page.endTypes[index]],
@@ -54,11 +62,11 @@ export function getLinkCount({ links }: RegionData, node: number): number {
 /** The links that leave `node`, without the copies for via-way restrictions. */
 export function getNodeLinks(data: RegionData, node: number): Link[] {
   const page = data.links.getPage(node >> PAGE_SHIFT);
-  const { linkStarts, directedEdges } = page;
+  const { linkStarts, directedEdgeOffsets } = page;
   const start = linkStarts[node & PAGE_MASK];
   const links: Link[] = [];
   for (let index = start, end = linkStarts[(node & PAGE_MASK) + 1]; index < end; index++) {
-    const isCopy = index > start && directedEdges[index] === directedEdges[index - 1];
+    const isCopy = index > start && directedEdgeOffsets[index] === directedEdgeOffsets[index - 1];
     if (!isCopy) links.push(getLink(data, page, index));
   }
   return links;
@@ -71,14 +79,18 @@ export function getOppositeLink(data: RegionData, link: Link): Link {
 
 /** The links along and against the edge's geometry. */
 export function getEdgeLinks(data: RegionData, edge: number): [Link, Link] {
-  const startNode = data.edges.getPage(edge).startNodes[edge & PAGE_MASK];
+  const { baseNode, startNodeOffsets } = data.edges.getPage(edge);
+  const startNode = baseNode + startNodeOffsets[edge & PAGE_MASK];
   const forwardLink = findLink(data, startNode, 2 * edge);
   return [forwardLink, getOppositeLink(data, forwardLink)];
 }
 
 function findLink(data: RegionData, node: number, directedEdge: number): Link {
   const page = data.links.getPage(node >> PAGE_SHIFT);
-  const index = page.directedEdges.indexOf(directedEdge, page.linkStarts[node & PAGE_MASK]);
+  const index = page.directedEdgeOffsets.indexOf(
+    directedEdge - page.baseDirectedEdge,
+    page.linkStarts[node & PAGE_MASK],
+  );
   if (index < 0) throw createCorruptionError(data.cache.source, 'an edge has no link');
   return getLink(data, page, index);
 }

@@ -1,11 +1,16 @@
-import { type Columns, decodeColumns, decodeText, type PageSchema } from '../format/columns.js';
+import {
+  type Columns,
+  decodeText,
+  type PageSchema,
+  readColumns,
+  WORD_BYTES,
+} from '../format/columns.js';
 import { DEFAULT_WAY_FLAGS, type PackageHeader, type SectionLocation } from '../format/header.js';
 import {
   getPageChecksum,
   MAX_PAGE_BYTES,
   PACKAGE_FORMAT_VERSION,
   PACKAGE_MAGIC,
-  PAGE_ALIGNMENT_BYTES,
   PAGE_REFERENCE,
   PAGE_REFERENCE_BYTES,
   PREAMBLE,
@@ -18,7 +23,7 @@ import { type ByteSource, RegionPackageError } from '../regionPackage.js';
 export function readHeader(source: ByteSource): PackageHeader {
   assertValidPreamble(source);
   const location = { offset: PREAMBLE.headerReference, pageCount: 1 };
-  const { codeUnits } = new PageReader(source, location, HEADER_PAGE).readPage(0);
+  const { codeUnits } = new PageReader(source, location, HEADER_PAGE).readPage(0).columns;
   const header = JSON.parse(decodeText(codeUnits, 0, codeUnits.length)) as PackageHeader;
   const wayTypes = header.wayTypes.map((wayType) => ({ ...DEFAULT_WAY_FLAGS, ...wayType }));
   return { ...header, wayTypes };
@@ -26,10 +31,13 @@ export function readHeader(source: ByteSource): PackageHeader {
 
 /** Pages that are read in succession are mostly near each other, and so share one read. */
 const REFERENCES_PER_BLOCK = 256;
+const CACHED_BLOCK_COUNT = 16;
 
-/** Reads, verifies and decodes the pages of one section. */
+/** Reads and verifies the pages of one section. */
 export class PageReader<Schema extends PageSchema> {
-  private block?: { firstPageIndex: number; references: DataView };
+  private readonly blocks = new Array<{ blockIndex: number; references: DataView } | undefined>(
+    CACHED_BLOCK_COUNT,
+  );
 
   constructor(
     private readonly source: ByteSource,
@@ -37,29 +45,25 @@ export class PageReader<Schema extends PageSchema> {
     private readonly schema: Schema,
   ) {}
 
-  readPage(pageIndex: number): Columns<Schema> {
+  readPage(pageIndex: number): { columns: Columns<Schema>; byteLength: number } {
     const { source } = this;
     const references = this.getReferenceBlock(pageIndex);
     const start = (pageIndex % REFERENCES_PER_BLOCK) * PAGE_REFERENCE_BYTES;
     const offset = references.getFloat64(start + PAGE_REFERENCE.offset, true);
     const length = references.getUint32(start + PAGE_REFERENCE.length, true);
     const checksum = references.getInt32(start + PAGE_REFERENCE.checksum, true);
-    if (
-      !Number.isInteger(offset) ||
-      length > MAX_PAGE_BYTES ||
-      length % PAGE_ALIGNMENT_BYTES !== 0
-    ) {
+    if (!Number.isInteger(offset) || length > MAX_PAGE_BYTES || length % WORD_BYTES !== 0) {
       throw createCorruptionError(
         source,
         `invalid page reference: offset ${offset}, length ${length}`,
       );
     }
-    const bytes = readRange(source, offset, length);
-    if (getPageChecksum(bytes, pageIndex) !== checksum) {
+    const words = toWords(readRange(source, offset, length));
+    if (getPageChecksum(words, pageIndex) !== checksum) {
       throw createCorruptionError(source, `checksum mismatch in the page at byte ${offset}`);
     }
     try {
-      return decodeColumns(this.schema, bytes);
+      return { columns: readColumns(this.schema, words), byteLength: length };
     } catch (error) {
       throw createCorruptionError(source, `invalid page at byte ${offset}: ${String(error)}`);
     }
@@ -70,14 +74,15 @@ export class PageReader<Schema extends PageSchema> {
     if (!(pageIndex >= 0 && pageIndex < location.pageCount)) {
       throw createCorruptionError(source, `page index ${pageIndex} is out of range`);
     }
-    const firstPageIndex = pageIndex - (pageIndex % REFERENCES_PER_BLOCK);
-    if (this.block?.firstPageIndex !== firstPageIndex) {
-      const count = Math.min(REFERENCES_PER_BLOCK, location.pageCount - firstPageIndex);
-      const offset = location.offset + firstPageIndex * PAGE_REFERENCE_BYTES;
-      const references = toDataView(readRange(source, offset, count * PAGE_REFERENCE_BYTES));
-      this.block = { firstPageIndex, references };
-    }
-    return this.block.references;
+    const blockIndex = Math.floor(pageIndex / REFERENCES_PER_BLOCK);
+    const block = this.blocks[blockIndex % CACHED_BLOCK_COUNT];
+    if (block?.blockIndex === blockIndex) return block.references;
+    const firstPageIndex = blockIndex * REFERENCES_PER_BLOCK;
+    const count = Math.min(REFERENCES_PER_BLOCK, location.pageCount - firstPageIndex);
+    const offset = location.offset + firstPageIndex * PAGE_REFERENCE_BYTES;
+    const references = toDataView(readRange(source, offset, count * PAGE_REFERENCE_BYTES));
+    this.blocks[blockIndex % CACHED_BLOCK_COUNT] = { blockIndex, references };
+    return references;
   }
 }
 
@@ -112,6 +117,11 @@ function readRange(source: ByteSource, offset: number, length: number): Uint8Arr
     throw createCorruptionError(source, `${length} bytes at byte ${offset} are outside the file`);
   }
   return bytes;
+}
+
+function toWords(bytes: Uint8Array): Int32Array {
+  const aligned = bytes.byteOffset % WORD_BYTES === 0 ? bytes : new Uint8Array(bytes);
+  return new Int32Array(aligned.buffer, aligned.byteOffset, aligned.length / WORD_BYTES);
 }
 
 function toDataView(bytes: Uint8Array): DataView {

@@ -2,25 +2,27 @@ import type { Columns, PageSchema } from '../format/columns.js';
 import type { SectionLocation } from '../format/header.js';
 import type { ByteSource } from '../regionPackage.js';
 import { PageReader } from './packageFile.js';
+import { SearchMemory } from './searchMemory.js';
 
-interface CacheEntry {
-  section: Pick<Section<PageSchema, object>, 'epochs' | 'evictPage'>;
+interface CacheEntry<Page = object> {
+  page: Page;
+  /** The entries of the page's section, by page index. */
+  sectionEntries: (CacheEntry<Page> | undefined)[];
   pageIndex: number;
-  queuedEpoch: number;
   sizeBytes: number;
+  queuedEpoch: number;
+  usedEpoch: number;
 }
 
 export interface PageType<Schema, Page> {
   schema: Schema;
-  /** Adds derived and per-search columns to the stored ones. */
-  createPage(columns: Columns<Schema>): Page;
-  /** Clears the per-search columns, on the page's first use in an epoch. */
-  resetPage?(page: Page): void;
+  /** Adds the per-search columns, on the page's first use in an epoch. Returns the same object. */
+  activatePage(columns: Columns<Schema>, memory: SearchMemory): Page;
 }
 
-/** Estimated heap sizes of a typed array without its elements, and of a page without its columns. */
-const COLUMN_OVERHEAD_BYTES = 112;
+/** Estimated heap sizes of a page without its bytes, and of the view of one of its columns. */
 const PAGE_OVERHEAD_BYTES = 700;
+const COLUMN_OVERHEAD_BYTES = 112;
 
 /**
  * The cache of all sections of a package. It evicts the oldest page that has not been used again
@@ -29,6 +31,7 @@ const PAGE_OVERHEAD_BYTES = 700;
  */
 export class PageCache {
   epoch = 1;
+  readonly searchMemory = new SearchMemory();
   /** In the order of queueing. */
   private readonly entries = new Set<CacheEntry>();
   private sizeBytes = 0;
@@ -40,6 +43,7 @@ export class PageCache {
 
   startEpoch(): void {
     this.epoch++;
+    this.searchMemory.reset();
   }
 
   runOperation<Result>(operation: () => Result): Result {
@@ -51,37 +55,33 @@ export class PageCache {
     }
   }
 
-  /** Adds the entry if it is new. */
-  growEntry(entry: CacheEntry, sizeBytes: number): void {
+  addEntry(entry: CacheEntry): void {
+    entry.sectionEntries[entry.pageIndex] = entry;
     this.entries.add(entry);
-    entry.sizeBytes += sizeBytes;
-    this.sizeBytes += sizeBytes;
+    this.sizeBytes += entry.sizeBytes;
   }
 
   /** A Set's iterator also visits the entries that are queued again meanwhile. */
   private trim(): void {
     for (const entry of this.entries) {
-      if (this.sizeBytes <= this.maxSizeBytes) return;
+      if (this.sizeBytes + this.searchMemory.sizeBytes <= this.maxSizeBytes) return;
       this.entries.delete(entry);
-      const usedEpoch = entry.section.epochs[entry.pageIndex];
-      if (usedEpoch > entry.queuedEpoch) {
-        entry.queuedEpoch = usedEpoch;
+      if (entry.usedEpoch > entry.queuedEpoch) {
+        entry.queuedEpoch = entry.usedEpoch;
         this.entries.add(entry);
       } else {
-        entry.section.evictPage(entry.pageIndex);
+        entry.sectionEntries[entry.pageIndex] = undefined;
         this.sizeBytes -= entry.sizeBytes;
       }
     }
   }
 }
 
-/** The pages of one type, decoded on first use. */
-export class Section<Schema extends PageSchema, Page extends object> {
-  /** The epoch of each page's last use; 0 for a page that is not cached. */
-  readonly epochs: Float64Array;
-  private readonly pages: (Page | undefined)[];
-  private readonly entries = new Map<number, CacheEntry>();
+/** The pages of one type, read on first use. */
+export class Section<Schema extends PageSchema, Page extends Columns<Schema>> {
+  private readonly entries: (CacheEntry<Page> | undefined)[];
   private readonly reader: PageReader<Schema>;
+  private readonly overheadBytes: number;
 
   constructor(
     private readonly cache: PageCache,
@@ -89,48 +89,33 @@ export class Section<Schema extends PageSchema, Page extends object> {
     private readonly pageType: PageType<Schema, Page>,
   ) {
     this.reader = new PageReader(cache.source, location, pageType.schema);
-    this.epochs = new Float64Array(location.pageCount);
-    this.pages = new Array<Page | undefined>(location.pageCount).fill(undefined);
+    this.entries = new Array<undefined>(location.pageCount).fill(undefined);
+    this.overheadBytes =
+      PAGE_OVERHEAD_BYTES + COLUMN_OVERHEAD_BYTES * Object.keys(pageType.schema).length;
   }
 
   getPage(pageIndex: number): Page {
-    const page = this.pages[pageIndex];
-    if (page !== undefined && this.epochs[pageIndex] === this.cache.epoch) return page;
-    return this.activatePage(pageIndex, page ?? this.loadPage(pageIndex));
-  }
-
-  /** Counts a column that was added to a cached page after its creation. */
-  addColumn(pageIndex: number, column: ArrayBufferView): void {
-    const entry = this.entries.get(pageIndex);
-    if (entry) this.cache.growEntry(entry, COLUMN_OVERHEAD_BYTES + column.byteLength);
-  }
-
-  evictPage(pageIndex: number): void {
-    this.entries.delete(pageIndex);
-    this.pages[pageIndex] = undefined;
-    this.epochs[pageIndex] = 0;
-  }
-
-  private activatePage(pageIndex: number, page: Page): Page {
-    this.epochs[pageIndex] = this.cache.epoch;
-    this.pageType.resetPage?.(page);
-    return page;
+    const entry = this.entries[pageIndex];
+    if (entry === undefined) return this.loadPage(pageIndex);
+    if (entry.usedEpoch !== this.cache.epoch) {
+      entry.usedEpoch = this.cache.epoch;
+      this.pageType.activatePage(entry.page, this.cache.searchMemory);
+    }
+    return entry.page;
   }
 
   private loadPage(pageIndex: number): Page {
-    const page = this.pageType.createPage(this.reader.readPage(pageIndex));
-    this.pages[pageIndex] = page;
-    const entry = { section: this, pageIndex, queuedEpoch: this.cache.epoch, sizeBytes: 0 };
-    this.entries.set(pageIndex, entry);
-    this.cache.growEntry(entry, getPageSizeBytes(page));
+    const { cache } = this;
+    const { columns, byteLength } = this.reader.readPage(pageIndex);
+    const page = this.pageType.activatePage(columns, cache.searchMemory);
+    cache.addEntry({
+      page,
+      sectionEntries: this.entries,
+      pageIndex,
+      sizeBytes: this.overheadBytes + byteLength,
+      queuedEpoch: cache.epoch,
+      usedEpoch: cache.epoch,
+    });
     return page;
   }
-}
-
-function getPageSizeBytes(page: object): number {
-  let sizeBytes = PAGE_OVERHEAD_BYTES;
-  for (const column of Object.values(page)) {
-    sizeBytes += COLUMN_OVERHEAD_BYTES + (ArrayBuffer.isView(column) ? column.byteLength : 0);
-  }
-  return sizeBytes;
 }

@@ -6,6 +6,7 @@ import {
   PAGE_MASK,
   PAGE_SHIFT,
   UNITS_PER_DEGREE,
+  VALUES_PER_BOX,
 } from '../format/layout.js';
 import { BOX_PAGE, POLYLINE_PAGE } from '../format/pageSchemas.js';
 import type { Position } from '../route.js';
@@ -19,22 +20,18 @@ export interface Box {
   maxY: number;
 }
 
-export interface PolylinePage extends Columns<typeof POLYLINE_PAGE> {
-  /** Four values per polyline, in the order of `Box`. Computed by the first spatial query. */
-  boxes: Int32Array | null;
-}
+type BoxPage = Columns<typeof BOX_PAGE>;
+export type PolylinePage = Columns<typeof POLYLINE_PAGE>;
 
 /** `[x0, y0, x1, y1, ...]` in coordinate units. */
 export type Coordinates = number[];
 
 export type PolylineVisitor = (page: PolylinePage, index: number, id: number) => void;
 
-const VALUES_PER_BOX = 4;
-
 /** Polylines by ID and by location. The spatial index is a packed R-tree over the pages. */
 export class PolylineSection {
   private readonly pages: Section<typeof POLYLINE_PAGE, PolylinePage>;
-  private readonly boxPages: Section<typeof BOX_PAGE, Columns<typeof BOX_PAGE>>;
+  private readonly boxPages: Section<typeof BOX_PAGE, BoxPage>;
   /** The index of each level's first box page, from the lowest level to the root. */
   private readonly levelStarts: number[] = [];
   private readonly isEmpty: boolean;
@@ -42,11 +39,11 @@ export class PolylineSection {
   constructor(cache: PageCache, location: PolylineSectionLocation) {
     this.pages = new Section(cache, location.pages, {
       schema: POLYLINE_PAGE,
-      createPage: (columns) => Object.assign(columns, { boxes: null }),
+      activatePage: (columns) => columns,
     });
     this.boxPages = new Section(cache, location.boxes, {
       schema: BOX_PAGE,
-      createPage: (columns) => columns,
+      activatePage: (columns) => columns,
     });
     this.isEmpty = location.pages.pageCount === 0;
     let levelStart = 0;
@@ -83,19 +80,14 @@ export class PolylineSection {
     return geometry;
   }
 
-  /** Visits every polyline whose bounding box intersects `box`. */
+  /** Visits every polyline whose bounding box intersects `box`, and some that are just outside. */
   visitPolylines(box: Box, visit: PolylineVisitor): void {
     if (!this.isEmpty) this.visitBoxPage(this.levelStarts.length - 1, 0, box, visit);
   }
 
   private visitBoxPage(level: number, pageIndex: number, box: Box, visit: PolylineVisitor): void {
-    const { minX, minY, maxX, maxY } = box;
-    const { minXs, minYs, maxXs, maxYs } = this.boxPages.getPage(
-      this.levelStarts[level] + pageIndex,
-    );
-    for (let index = 0, count = minXs.length; index < count; index++) {
-      if (minXs[index] > maxX || maxXs[index] < minX) continue;
-      if (minYs[index] > maxY || maxYs[index] < minY) continue;
+    const page = this.boxPages.getPage(this.levelStarts[level] + pageIndex);
+    for (const index of findIntersectingBoxes(page, box)) {
       const childIndex = pageIndex * BOXES_PER_PAGE + index;
       if (level > 0) this.visitBoxPage(level - 1, childIndex, box, visit);
       else this.visitPage(childIndex, box, visit);
@@ -103,54 +95,47 @@ export class PolylineSection {
   }
 
   private visitPage(pageIndex: number, box: Box, visit: PolylineVisitor): void {
-    const { minX, minY, maxX, maxY } = box;
     const page = this.pages.getPage(pageIndex);
-    if (!page.boxes) {
-      page.boxes = computeBoxes(page);
-      this.pages.addColumn(pageIndex, page.boxes);
-    }
-    const boxes = page.boxes;
-    for (let offset = 0, end = boxes.length; offset < end; offset += VALUES_PER_BOX) {
-      if (boxes[offset] > maxX || boxes[offset + 2] < minX) continue;
-      if (boxes[offset + 1] > maxY || boxes[offset + 3] < minY) continue;
-      const index = offset / VALUES_PER_BOX;
+    for (const index of findIntersectingBoxes(page, box)) {
       visit(page, index, (pageIndex << PAGE_SHIFT) + index);
     }
   }
 }
 
+function findIntersectingBoxes({ gridX, gridY, cellSize, boxes }: BoxPage, box: Box): number[] {
+  const minX = Math.floor((box.minX - gridX) / cellSize);
+  const minY = Math.floor((box.minY - gridY) / cellSize);
+  const maxX = Math.floor((box.maxX - gridX) / cellSize);
+  const maxY = Math.floor((box.maxY - gridY) / cellSize);
+  const indices: number[] = [];
+  for (let offset = 0, end = boxes.length; offset < end; offset += VALUES_PER_BOX) {
+    if (boxes[offset] > maxX || boxes[offset + 2] < minX) continue;
+    if (boxes[offset + 1] > maxY || boxes[offset + 3] < minY) continue;
+    indices.push(offset / VALUES_PER_BOX);
+  }
+  return indices;
+}
+
 /** A route needs few of a page's polylines, so their points stay encoded until here. */
 function decodeCoordinates(page: PolylinePage, index: number): Coordinates {
-  const { pointBytes, byteStarts } = page;
-  const coordinates = [page.firstXs[index], page.firstYs[index]];
+  const { pointBytes, byteStarts, boxes, cellSize } = page;
+  const coordinates: Coordinates = [];
+  // The values alternate between the axes, so each step applies to the one before the last.
+  let secondLast = page.gridX + boxes[index * VALUES_PER_BOX] * cellSize;
+  let last = page.gridY + boxes[index * VALUES_PER_BOX + 1] * cellSize;
   const end = byteStarts[index + 1];
-  for (let position = byteStarts[index], count = 2; position < end; count++) {
+  for (let position = byteStarts[index], count = 0; position < end; count++) {
     let byte = pointBytes[position++];
     let value = byte;
+    // Subtracting 1 from a byte cancels the continuation bit of the byte before it.
     for (let weight = 128; byte > 127; weight *= 128) {
       byte = pointBytes[position++];
       value += (byte - 1) * weight;
     }
-    coordinates[count] = coordinates[count - 2] + (value & 1 ? ~(value >> 1) : value >> 1);
+    const coordinate = secondLast + (value & 1 ? ~(value >> 1) : value >> 1);
+    coordinates[count] = coordinate;
+    secondLast = last;
+    last = coordinate;
   }
   return coordinates;
-}
-
-function computeBoxes(page: PolylinePage): Int32Array {
-  const boxes = new Int32Array(page.types.length * VALUES_PER_BOX);
-  for (let offset = 0; offset < boxes.length; offset += VALUES_PER_BOX) {
-    const coordinates = decodeCoordinates(page, offset / VALUES_PER_BOX);
-    for (let axis = 0; axis < 2; axis++) {
-      let min = coordinates[axis];
-      let max = min;
-      for (let index = axis + 2, count = coordinates.length; index < count; index += 2) {
-        const value = coordinates[index];
-        if (value < min) min = value;
-        else if (value > max) max = value;
-      }
-      boxes[offset + axis] = min;
-      boxes[offset + axis + 2] = max;
-    }
-  }
-  return boxes;
 }

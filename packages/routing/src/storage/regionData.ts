@@ -14,7 +14,6 @@ export interface LinkPage extends Columns<typeof LINK_PAGE> {
   costs: Int32Array;
 }
 
-/** `upCosts` and `downCosts` hold plain costs here, and `INFINITE_COST` for a missing direction. */
 export interface HierarchyPage extends Columns<typeof HIERARCHY_PAGE> {
   /** Per search: the cost from each vertex to a target over downward arcs only. */
   downwardCosts: Int32Array;
@@ -47,29 +46,20 @@ const DEFAULT_CACHE_SIZE_BYTES = 30_000_000;
 
 const LINK_PAGE_TYPE: PageType<typeof LINK_PAGE, LinkPage> = {
   schema: LINK_PAGE,
-  createPage: (columns) =>
-    Object.assign(columns, { costs: new Int32Array(columns.headNodes.length) }),
-  resetPage: (page) => page.costs.fill(INFINITE_COST),
+  activatePage(columns, memory) {
+    const page = columns as LinkPage;
+    page.costs = memory.createArray(page.lengthsM.length, INFINITE_COST);
+    return page;
+  },
 };
 
 const HIERARCHY_PAGE_TYPE: PageType<typeof HIERARCHY_PAGE, HierarchyPage> = {
   schema: HIERARCHY_PAGE,
-  createPage(columns) {
-    const { upCosts, downCosts } = columns;
-    for (let arc = 0, count = upCosts.length; arc < count; arc++) {
-      const storedUpCost = upCosts[arc];
-      const storedDownCost = storedUpCost + downCosts[arc];
-      upCosts[arc] = storedUpCost === 0 ? INFINITE_COST : storedUpCost - 1;
-      downCosts[arc] = storedDownCost === 0 ? INFINITE_COST : storedDownCost - 1;
-    }
-    return Object.assign(columns, {
-      downwardCosts: new Int32Array(ITEMS_PER_PAGE),
-      potentials: new Int32Array(ITEMS_PER_PAGE),
-    });
-  },
-  resetPage(page) {
-    page.downwardCosts.fill(INFINITE_COST);
-    page.potentials.fill(UNKNOWN_POTENTIAL);
+  activatePage(columns, memory) {
+    const page = columns as HierarchyPage;
+    page.downwardCosts = memory.createArray(ITEMS_PER_PAGE, INFINITE_COST);
+    page.potentials = memory.createArray(ITEMS_PER_PAGE, UNKNOWN_POTENTIAL);
+    return page;
   },
 };
 
