@@ -92,6 +92,28 @@ describe('the access point', () => {
     expect(getEndPoint(findRoute({ ways }, [-2000, 60], BALLOON))).toEqual([0, 60]);
   });
 
+  it.each([
+    ['east', 1],
+    ['west', -1],
+  ])('is at the far %s end of a strip between a river and a railway', (_side, sign) => {
+    const toPoints = (...points: Point[]) => points.map(([x, y]) => `${sign * x},${y}`).join(' ');
+    const ways = [
+      createRoad(toPoints([-500, 100], [3000, 100], [3000, 0])),
+      createWay({ waterway: 'river' }, toPoints([2900, 40], [-60, 40], [-60, -40])),
+      createWay({ railway: 'rail' }, toPoints([-60, -40], [2900, -40])),
+    ];
+    const route = findRoute({ ways }, [sign * -500, 100], BALLOON);
+    expect(getEndPoint(route)).toEqual([sign * 3000, 0]);
+  });
+
+  it('is the nearest one across the water for a balloon on an island', () => {
+    const ways = [
+      ...createArms(LANE, 150, LANE, 900),
+      createWay({ waterway: 'river' }, '-80,-80 80,-80 80,80 -80,80 -80,-80'),
+    ];
+    expect(getEndPoint(findRoute({ ways }, START, BALLOON))).toEqual([0, 150]);
+  });
+
   it('is a little farther from the balloon where that saves a long drive', () => {
     const ways = [createRoad('-2000,-110 5000,-110 5000,100 -100,100')];
     expect(getEndPoint(findRoute({ ways }, START, BALLOON))).toEqual([0, -110]);

@@ -1,5 +1,6 @@
 import { COST_PER_SECOND } from '../format/costs.js';
 import type { WayType } from '../format/header.js';
+import type { Box } from '../storage/polylineSection.js';
 import type { ProfileData, RegionData } from '../storage/regionData.js';
 import {
   getBoxAround,
@@ -9,7 +10,8 @@ import {
   projectCenter,
   type Projection,
 } from './localPlane.js';
-import { crossesObstacle, findObstacles } from './obstacles.js';
+import { crossesObstacle, findObstacles, type Obstacle } from './obstacles.js';
+import { getVisibleBox } from './visibleBox.js';
 
 /** A position on an edge at which a route could start or end. */
 export interface Candidate {
@@ -65,53 +67,57 @@ export function isStoppingAllowed({ roadClass, isRamp, isBridgeOrTunnel }: WayTy
   return !isThroughRoad && !isRamp && !isBridgeOrTunnel;
 }
 
-/** Widens the search until no edge outside its radius can be among the best candidates. */
+/**
+ * Widens the search until no edge outside its radius can be among the best candidates. Edges behind
+ * an obstacle count only if no connected edge is in front of one.
+ */
 export function findCandidates(
   data: RegionData,
   profile: ProfileData,
   query: CandidateQuery,
 ): Candidate[] {
-  let radiusM = Math.min(INITIAL_RADIUS_M, query.maxDistanceM);
-  for (;;) {
-    const selection = selectWithinRadius(data, profile, query, radiusM);
-    if (selection.maxScoreM <= radiusM || radiusM >= query.maxDistanceM)
-      return selection.candidates;
-    radiusM = Math.min(radiusM * RADIUS_GROWTH_FACTOR, selection.maxScoreM, query.maxDistanceM);
+  const { plane, maxDistanceM } = query;
+  let obstacles: Obstacle[] = [];
+  let lastResort: Selection = { candidates: [], maxScoreM: Infinity };
+  let isLastResortComplete = false;
+  for (let radiusM = Math.min(INITIAL_RADIUS_M, maxDistanceM); ;) {
+    // Once the best edges behind the obstacles are known, the search skips the area behind them.
+    const box = isLastResortComplete
+      ? getVisibleBox(plane, obstacles, radiusM)
+      : getBoxAround(plane, radiusM);
+    const candidates = scoreEdges(data, profile, query, radiusM, box);
+    if (candidates.length > 0) obstacles = findObstacles(data.lines, plane, radiusM, box);
+    const isObstructed = ({ projection }: Candidate): boolean =>
+      projection.distanceM >= query.minObstacleDistanceM && crossesObstacle(obstacles, projection);
+    const best = selectBest(query, candidates, (candidate) => !isObstructed(candidate));
+    const hasConnected = best.maxScoreM < Infinity;
+    if (!hasConnected && !isLastResortComplete) {
+      lastResort = selectBest(query, candidates, isObstructed);
+      isLastResortComplete = lastResort.maxScoreM <= radiusM;
+    }
+    if (best.maxScoreM <= radiusM || radiusM >= maxDistanceM) {
+      return hasConnected
+        ? best.candidates
+        : [...best.candidates, ...lastResort.candidates.map(addLastResortPenalty)];
+    }
+    radiusM = Math.min(radiusM * RADIUS_GROWTH_FACTOR, best.maxScoreM, maxDistanceM);
   }
 }
 
-function selectWithinRadius(
-  data: RegionData,
-  profile: ProfileData,
-  query: CandidateQuery,
-  radiusM: number,
-): Selection {
-  const candidates = scoreEdges(data, profile, query, radiusM);
-  const obstacles = candidates.length > 0 ? findObstacles(data.lines, query.plane, radiusM) : [];
-  const obstructedCandidates: Candidate[] = [];
-  const selection = selectBest(query, candidates, (candidate) => {
-    const { projection } = candidate;
-    const isObstructed =
-      projection.distanceM >= query.minObstacleDistanceM && crossesObstacle(obstacles, projection);
-    if (isObstructed) obstructedCandidates.push(candidate);
-    return !isObstructed;
-  });
-  if (selection.maxScoreM < Infinity) return selection;
-
-  for (const candidate of obstructedCandidates) candidate.scoreM += LAST_RESORT_PENALTY_M;
-  const lastResort = selectBest(query, obstructedCandidates, () => true);
-  return { ...lastResort, candidates: [...selection.candidates, ...lastResort.candidates] };
+function addLastResortPenalty(candidate: Candidate): Candidate {
+  return { ...candidate, scoreM: candidate.scoreM + LAST_RESORT_PENALTY_M };
 }
 
-/** The profile's edges within `radiusM`, best score first. */
+/** The profile's edges in `box` and within `radiusM`, best score first. */
 function scoreEdges(
   data: RegionData,
   { costsPerM }: ProfileData,
   query: CandidateQuery,
   radiusM: number,
+  box: Box,
 ): Candidate[] {
   const candidates: Candidate[] = [];
-  data.edges.visitPolylines(getBoxAround(query.plane, radiusM), (page, index, edge) => {
+  data.edges.visitPolylines(box, (page, index, edge) => {
     const wayType = page.types[index];
     if (costsPerM[wayType] === Infinity) return;
     const isConnected = (page.connectivity[index] & query.connectivityBit) !== 0;

@@ -1,6 +1,6 @@
 import { LINE_TYPES } from '../format/pageSchemas.js';
-import type { PolylineSection } from '../storage/polylineSection.js';
-import { getBoxAround, type LocalPlane, projectCenter, type Projection } from './localPlane.js';
+import type { Box, PolylineSection } from '../storage/polylineSection.js';
+import { type LocalPlane, projectCenter, type Projection } from './localPlane.js';
 
 /** A piece of a river, canal, railway or motorway, in the meters of a local plane. */
 export interface Obstacle {
@@ -9,14 +9,15 @@ export interface Obstacle {
   northsM: number[];
 }
 
-/** The obstacles within `radiusM` of the plane's center, nearest first. */
+/** The obstacles in `box` that are within `radiusM` of the plane's center, nearest first. */
 export function findObstacles(
   lines: PolylineSection,
   plane: LocalPlane,
   radiusM: number,
+  box: Box,
 ): Obstacle[] {
   const obstacles: Obstacle[] = [];
-  lines.visitPolylines(getBoxAround(plane, radiusM), (page, index, line) => {
+  lines.visitPolylines(box, (page, index, line) => {
     if (!LINE_TYPES[page.types[index]].isObstacle) return;
     const coordinates = lines.getCoordinates(line);
     const projections = projectCenter(plane, coordinates, radiusM);
