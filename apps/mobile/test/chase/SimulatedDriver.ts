@@ -52,7 +52,10 @@ export class SimulatedDriver {
   }
 
   private joinShownRoute(guidedRoute: GuidedRoute) {
-    const matches = getSegmentsInRange(guidedRoute, guidedRoute.start.segment, 0, SEARCH_DISTANCE_M)
+    // A vehicle just short of the start must not join where a loop passes that point again.
+    const isNearStart = getDistanceM(this.position, guidedRoute.start.point) < MAX_START_ERROR_M;
+    const searchDistanceM = isNearStart ? 2 * MAX_START_ERROR_M : SEARCH_DISTANCE_M;
+    const matches = getSegmentsInRange(guidedRoute, guidedRoute.start.segment, 0, searchDistanceM)
       .map((segment) => {
         const angleDeg = getTurnAngleDeg(
           segment.bearingDeg,

@@ -8,15 +8,19 @@ import {
   getDistanceM,
   getTurnAngleDeg,
   openRegionPackage,
+  type RegionPackage,
 } from '@downwind/routing';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import type { Step } from '../../src/features/guidance/session/steps';
 import { START_TIME_MS } from '../fakes/FakeClock';
 import type { Utterance } from '../guidance/SimulatedNavigation';
-import { readFlight, simulateChase, type ChaseResult } from './simulateChase';
+import { createChaseScenario, readFlight, type FlightPoint } from './chaseScenario';
+import { runChaseInApp } from './runChaseInApp';
+import { simulateChase, type ChaseResult } from './simulateChase';
 
 const SEED_COUNT = 100;
+const APP_SEEDS = [1, 2, 3, 4, 5, 6];
 const SETUP_TIMEOUT_MS = 15 * 60_000;
 /** After more utterances or more time, the vehicle may have come round to a junction again. */
 const REPETITION_WINDOW_COUNT = 3;
@@ -29,7 +33,7 @@ function buildDarmstadtPackage() {
   try {
     const inputPath = path.join(dataDirectory, 'hesse-darmstadt.osm.pbf');
     const { outputPath } = buildRegion({ inputPath, region: 'darmstadt', outputDirectory });
-    return openRegionPackage(createMemoryByteSource('darmstadt.db', readFileSync(outputPath)));
+    return readFileSync(outputPath);
   } finally {
     rmSync(outputDirectory, { recursive: true });
   }
@@ -66,11 +70,15 @@ function repeatsStatus(previous: Utterance | undefined, utterance: Utterance) {
 }
 
 describe.skipIf(dataDirectory === '')('a recorded flight chased over Darmstadt', () => {
+  let packageBytes: Uint8Array;
+  let regionPackage: RegionPackage;
+  let flight: FlightPoint[];
   let chases: ChaseResult[];
 
   beforeAll(async () => {
-    const regionPackage = buildDarmstadtPackage();
-    const flight = readFlight(path.join(dataDirectory, 'balloon-flight.csv'));
+    packageBytes = buildDarmstadtPackage();
+    regionPackage = openRegionPackage(createMemoryByteSource('darmstadt.db', packageBytes));
+    flight = readFlight(path.join(dataDirectory, 'balloon-flight.csv'));
     chases = [];
     for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
       chases.push(simulateChase(regionPackage, flight, seed));
@@ -111,5 +119,32 @@ describe.skipIf(dataDirectory === '')('a recorded flight chased over Darmstadt',
     expect(
       findUtterances((utterance, earlier) => repeatsStatus(earlier.at(-1), utterance)),
     ).toEqual([]);
+  });
+
+  describe.each(APP_SEEDS)('in the app with the screen locked, seed %d', (seed) => {
+    let services: Awaited<ReturnType<typeof runChaseInApp>>;
+
+    beforeAll(async () => {
+      services = await runChaseInApp(
+        packageBytes,
+        createChaseScenario(regionPackage, flight, seed),
+      );
+    }, SETUP_TIMEOUT_MS);
+
+    it('ends in "Arrived"', () => {
+      expect(services.speechOutput.spokenTexts.at(-1)).toBe('Arrived');
+    });
+
+    it('never says "Rerouting"', () => {
+      expect(services.speechOutput.spokenTexts.join(' ')).not.toContain('Rerouting');
+    });
+
+    it('leaves background location off', () => {
+      expect(services.locationProvider.isBackgroundOn).toBe(false);
+    });
+
+    it('logs no error', () => {
+      expect(services.loggedErrors).toEqual([]);
+    });
   });
 });
