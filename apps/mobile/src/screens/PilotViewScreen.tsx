@@ -20,9 +20,15 @@ import { selectActiveShare, selectOffersTextMessage, type ActiveShare } from '..
 import { useFeatures, useKeepScreenAwake } from '../hooks';
 import { useAppNavigation } from '../navigation/routes';
 import { spacing } from '../theme';
-import { Button, IconButton, MapHeader, MapPage, StatusCapsule, Text, useFontScale } from '../ui';
-
-const MIN_ACTION_WIDTH = 132;
+import {
+  Button,
+  IconButton,
+  MapHeader,
+  MapPage,
+  StatusCapsule,
+  Text,
+  useIsCompactSheet,
+} from '../ui';
 
 export function PilotViewScreen(): ReactElement {
   const share = useSharingState(selectActiveShare);
@@ -34,7 +40,14 @@ function PilotView({ share }: { share: ActiveShare }): ReactElement {
   const navigation = useAppNavigation();
   const cameraFollow = useCameraFollow();
   const offersTextMessage = useSharingState(selectOffersTextMessage);
+  const isCompact = useIsCompactSheet();
   useKeepScreenAwake();
+
+  const disclaimer = (
+    <Text variant="caption" color="textSecondary" isCentered>
+      {t('backupInstrument')}
+    </Text>
+  );
 
   return (
     <MapPage
@@ -57,35 +70,41 @@ function PilotView({ share }: { share: ActiveShare }): ReactElement {
           />
         )
       }
-      details={<WindTable />}
+      details={
+        <>
+          <WindTable />
+          {isCompact && disclaimer}
+        </>
+      }
     >
       <PilotReadouts />
       {offersTextMessage && <TextMessageButton variant="primary" />}
-      <PilotActions share={share} />
-      {!offersTextMessage && (
-        <Text variant="caption" color="textSecondary" isCentered>
-          {t('backupInstrument')}
-        </Text>
-      )}
+      <PilotActions share={share} isCompact={isCompact} />
+      {!offersTextMessage && !isCompact && disclaimer}
     </MapPage>
   );
 }
 
-function PilotActions({ share }: { share: ActiveShare }): ReactElement {
+function PilotActions({
+  share,
+  isCompact,
+}: {
+  share: ActiveShare;
+  isCompact: boolean;
+}): ReactElement {
   const { t } = useTranslation('pilot');
   const { sharing } = useFeatures();
-  // The two buttons stack when a large font leaves no room for their words.
-  const actionStyle = [styles.action, { flexBasis: MIN_ACTION_WIDTH * useFontScale() }];
+  const landingIcon = share.isLanded ? Undo : Flag;
   return (
     <View style={styles.actions}>
       <Button
         variant={share.isLanded ? 'secondary' : 'contrast'}
-        icon={share.isLanded ? Undo : Flag}
+        icon={isCompact ? undefined : landingIcon}
         label={t(share.isLanded ? 'landing.undo' : 'landing.mark')}
         onPress={() => sharing.setLanded(!share.isLanded)}
-        style={actionStyle}
+        style={styles.action}
       />
-      <StopSharingButton variant="danger" style={actionStyle} />
+      <StopSharingButton variant="danger" style={styles.action} />
     </View>
   );
 }
@@ -100,6 +119,6 @@ function ShareCapsule({ share }: { share: ActiveShare }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, paddingHorizontal: spacing.md },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1, paddingHorizontal: spacing.md },
 });

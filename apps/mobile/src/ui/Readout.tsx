@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { fonts, type ColorName, type Tone } from '../theme';
 import { Text } from './Text';
+
+/** On a narrower screen, a row of small readouts fits only at the default font size. */
+const MIN_SCALING_FRAME_WIDTH = 360;
 
 export interface ReadoutProps {
   value: string;
@@ -22,13 +26,22 @@ export function Readout({
   unitColor = 'textSecondary',
   tone,
 }: ReadoutProps): ReactElement {
+  const { width } = useSafeAreaFrame();
+  const isFixedSize = variant === 'readout' && width < MIN_SCALING_FRAME_WIDTH;
   return (
-    <Text variant={variant} color={color} tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+    <Text
+      variant={variant}
+      color={color}
+      tone={tone}
+      maxFontSizeMultiplier={isFixedSize ? 1 : undefined}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
       {value}
       {unit !== undefined && (
         <Text
           color={unitColor}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={isFixedSize ? 1 : 1.3}
           style={[styles.unit, variant !== 'readout' && styles.largeUnit]}
         >
           {` ${unit}`}

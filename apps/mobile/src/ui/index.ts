@@ -25,4 +25,4 @@ export * from './Text';
 export * from './Tile';
 export * from './Touchable';
 export * from './TextField';
-export { useFontScale, useScaledFrameHeight } from './useFontScale';
+export { useFontScale, useIsCompactSheet, useScaledFrameHeight } from './useFontScale';

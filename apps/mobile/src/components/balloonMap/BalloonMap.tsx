@@ -18,7 +18,7 @@ import {
   type BalloonOverlay,
 } from '../../hooks';
 import { useLocationIntent } from '../../navigation/useLocationIntent';
-import { Button, IconButton, MapHeader, MapPage, Text, useScaledFrameHeight } from '../../ui';
+import { Button, IconButton, MapHeader, MapPage, Text, useIsCompactSheet } from '../../ui';
 import { HandOffSheet } from '../HandOffSheet';
 import type { CameraTarget } from '../map/camera';
 import { FlightMap } from '../map/FlightMap';
@@ -31,8 +31,6 @@ import { BalloonTiles } from './BalloonTiles';
 import { RoutePreviewCaption } from './RoutePreviewCaption';
 import { useRoutePreview } from './useRoutePreview';
 
-/** On a lower screen or with a larger font, the tiles move below "Go to balloon" so that it stays in view. */
-const MIN_FULL_SHEET_FRAME_HEIGHT = 640;
 /** Shows about five minutes of drift on each side of the balloon. */
 const OVERVIEW_ZOOM = 12;
 
@@ -72,7 +70,7 @@ export function BalloonMap({ share, onBack }: BalloonMapProps): ReactElement {
   const { isFollowing, suspendFollowing, resumeFollowing } = useCameraFollow();
   const runLocationIntent = useLocationIntent();
   const camera = getOverviewCamera(overlay, ownPosition);
-  const isCompact = useScaledFrameHeight() < MIN_FULL_SHEET_FRAME_HEIGHT;
+  const isCompact = useIsCompactSheet();
   const tiles = fix ? <BalloonTiles fix={fix} ownPosition={ownPosition} /> : undefined;
 
   async function goToBalloon(target: LatLon): Promise<void> {

@@ -78,14 +78,16 @@ const WindRow = memo(function WindRow({
           {time}
         </Text>
       </View>
-      <View style={styles.track}>
-        <View style={{ transform: [{ rotate: `${courseDeg}deg` }] }}>
-          <ArrowUp size={22} strokeWidth={2.6} color={colors.accent} />
+      <View style={styles.movement}>
+        <View style={styles.track}>
+          <View style={{ transform: [{ rotate: `${courseDeg}deg` }] }}>
+            <ArrowUp size={22} strokeWidth={2.6} color={colors.accent} />
+          </View>
+          <Readout value={track} color={color} />
         </View>
-        <Readout value={track} color={color} />
-      </View>
-      <View style={styles.speed}>
-        <Readout {...speed} color={color} unitColor={secondaryColor} />
+        <View style={styles.speed}>
+          <Readout {...speed} color={color} unitColor={secondaryColor} />
+        </View>
       </View>
     </View>
   );
@@ -103,6 +105,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
   },
   range: { flexGrow: 1 },
+  movement: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
   track: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   speed: { minWidth: 72, alignItems: 'flex-end' },
 });
