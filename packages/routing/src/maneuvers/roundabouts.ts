@@ -55,11 +55,15 @@ function isCountedExit(branch: Branch): boolean {
   return isEnterable(branch) && !isRoundabout && !isDriveway;
 }
 
-/** The bearing from a position to one farther along the route (`step` 1) or back along it (-1). */
-function getArmBearingDeg(geometry: Position[], startIndex: number, step: 1 | -1): number {
+/** The bearing from a position to one farther along the route (`increment` 1) or back along it (-1). */
+function getArmBearingDeg(geometry: Position[], startIndex: number, increment: 1 | -1): number {
   const start = toLatLon(geometry[startIndex]);
   let end = start;
-  for (let index = startIndex + step; index >= 0 && index < geometry.length; index += step) {
+  for (
+    let index = startIndex + increment;
+    index >= 0 && index < geometry.length;
+    index += increment
+  ) {
     end = toLatLon(geometry[index]);
     if (getDistanceM(start, end) >= ARM_LENGTH_M) break;
   }

@@ -140,23 +140,22 @@ function joinsMainRoad(data: RegionData, junction: Junction, choices: Branch[]):
   const isStraight = Math.abs(exit.angleDeg) <= MAX_STRAIGHT_ANGLE_DEG;
   const leavesTrack = isTrack(approach) && importanceGain > 0;
   if (importanceGain < 0 || (isStraight && !leavesTrack)) return false;
-  return choices.some((branch) => {
+  const hasOtherArm = choices.some((branch) => {
     const branchGain = getImportance(branch.link) - importance;
     if (importanceGain > 0 && branchGain > 0) return true;
-    return branchGain >= 0 && isOtherArmOfExit(data, junction, branch);
+    return branchGain >= 0 && isOtherArmOfExit(data, exit, branch);
   });
+  // A street that keeps its name does not end here. A ramp often has the name of its road.
+  const canContinue = isRoad(approach) && !approach.wayType.isRamp;
+  return hasOtherArm && !(canContinue && hasSameName(data, approach, exit.link));
 }
 
 /** Whether `branch` and the exit form one through road, at which the driver's own road ends. */
-function isOtherArmOfExit(data: RegionData, { approach, exit }: Junction, branch: Branch): boolean {
+function isOtherArmOfExit(data: RegionData, exit: Branch, branch: Branch): boolean {
   const isInLine =
     Math.abs(getTurnAngleDeg(exit.angleDeg + 180, branch.angleDeg)) <= MAX_STRAIGHT_ANGLE_DEG;
   // A one-way branch is the opposite carriageway, at the end of a traffic island.
-  return (
-    isInLine &&
-    !isOneWay(data, branch.link) &&
-    (isTrack(approach) || approach.wayType.isRamp || !hasSameName(data, approach, exit.link))
-  );
+  return isInLine && !isOneWay(data, branch.link);
 }
 
 /** A track is never the through road of a crossroads. */
