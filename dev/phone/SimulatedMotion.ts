@@ -1,3 +1,4 @@
+import type { NavSession } from '@downwind/mobile/src/features/guidance';
 import { getDestination, getDistanceM, toLatLon } from '@downwind/routing/geometry';
 import type { LatLon, Route } from '@downwind/routing/route';
 
@@ -23,7 +24,7 @@ export class SimulatedMotion {
 
   constructor(
     private readonly store: PhoneStore,
-    private readonly getRoute: () => Route | null,
+    private readonly getSession: () => NavSession | null,
   ) {}
 
   park(position = this.store.getState().position): void {
@@ -54,6 +55,10 @@ export class SimulatedMotion {
   advance(durationS: number): Movement {
     const { flight } = this.store.getState();
     return flight ? this.advanceInAir(flight, durationS) : this.advanceOnGround(durationS);
+  }
+
+  private getRoute(): Route | null {
+    return this.getSession()?.guidance?.guidedRoute.route ?? null;
   }
 
   private advanceInAir(previousFlight: Flight, durationS: number): Movement {
@@ -92,11 +97,13 @@ export class SimulatedMotion {
   private updateWaypoints(): void {
     const { motion, position } = this.store.getState();
     const route = this.getRoute();
-    if (!route || motion === 'parked') {
+    const balloon = this.getSession()?.balloon;
+    if (!route || !balloon || motion === 'parked') {
       this.waypoints = [];
       this.followedRoute = null;
     } else if (motion === 'walking') {
-      this.waypoints = [{ lat: route.targetLat, lon: route.targetLon }];
+      // The route's target can be 150 m from the balloon's latest fix.
+      this.waypoints = [{ lat: balloon.lat, lon: balloon.lon }];
     } else if (route !== this.followedRoute) {
       this.waypoints = findWaypointsAhead(route.geometry.map(toLatLon), position);
       this.followedRoute = route;

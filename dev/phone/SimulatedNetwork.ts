@@ -25,15 +25,18 @@ export class SimulatedNetwork {
       return { close: () => clearTimeout(timer) };
     }
     const { relayUrl } = this.store.getState().world;
-    const socket = createShareSocketFactory(relayUrl)(shareId, { ...listener, onClose: drop });
+    const socket = createShareSocketFactory(relayUrl)(shareId, {
+      ...listener,
+      onClose: dropConnection,
+    });
     const unsubscribe = this.store.subscribe(() => {
-      if (this.getCondition() !== 'up') drop();
+      if (this.getCondition() !== 'up') dropConnection();
     });
     function close(): void {
       unsubscribe();
       socket.close();
     }
-    function drop(): void {
+    function dropConnection(): void {
       close();
       listener.onClose();
     }

@@ -23,10 +23,7 @@ export async function startPhone(): Promise<void> {
     parent.dispatchEvent(new Event(PHONE_READY_EVENT));
   });
   const features = createFeatures(services);
-  const motion = new SimulatedMotion(
-    store,
-    () => features.guidance.store.getState().session?.guidance?.guidedRoute.route ?? null,
-  );
+  const motion = new SimulatedMotion(store, () => features.guidance.store.getState().session);
   const simulator = createSimulator(standIns, motion);
   moveAutomatically(simulator, store, features);
 
