@@ -103,7 +103,7 @@ export default defineConfig(
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
   {
-    files: ['**/*.config.js'],
+    files: ['**/*.config.{js,cjs}'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: { __dirname: 'readonly', process: 'readonly' },
