@@ -41,4 +41,8 @@ function defineProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(defineProject) };
+module.exports = {
+  projects: ['ios', 'android'].map(defineProject),
+  // Uncollected test environments grow a worker to 1.7 GB, and Jest gives it only 500 ms to exit.
+  workerIdleMemoryLimit: '600MB',
+};
