@@ -82,7 +82,7 @@ describe('Hesse', () => {
 
     it('reads Damaged once a corrupt page was met', async () => {
       await readCorruptPage();
-      expect(screen.getByText('Damaged')).toBeOnTheScreen();
+      expect(screen.getByText('Damaged or outdated')).toBeOnTheScreen();
     });
 
     it('is repaired without signal', async () => {
