@@ -35,11 +35,11 @@ export function HandOffSheet({
   const coordinates = formatCoordinates(target);
   const apps = [preferredApp, ...EXTERNAL_APPS.filter((app) => app !== preferredApp)];
 
-  function handOff(app: ExternalApp): void {
+  function openInMapApp(app: ExternalApp): void {
     openApp(app, target).catch(() => setHasFailed(true));
   }
 
-  const handOffToPreferredApp = useEffectEvent(() => handOff(preferredApp));
+  const handOffToPreferredApp = useEffectEvent(() => openInMapApp(preferredApp));
   useEffect(() => {
     if (isAutomatic) handOffToPreferredApp();
   }, [isAutomatic]);
@@ -72,7 +72,7 @@ export function HandOffSheet({
           variant={app === preferredApp ? 'primary' : 'secondary'}
           icon={ExternalLink}
           label={getAppName(app)}
-          onPress={() => handOff(app)}
+          onPress={() => openInMapApp(app)}
         />
       ))}
     </ModalSheet>

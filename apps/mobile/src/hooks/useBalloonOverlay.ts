@@ -1,4 +1,4 @@
-import { estimateDrift, type DriftEstimate, type PositionFix } from '@downwind/core';
+import { estimateDrift, getFixTimeMs, type DriftEstimate, type PositionFix } from '@downwind/core';
 import type { LatLon } from '@downwind/routing/route';
 import { useStore } from 'zustand';
 
@@ -25,7 +25,7 @@ export function useBalloonOverlay(share: ReceivedShare): BalloonOverlay {
   if (!fix) return { balloon: null, trail, drift: null };
 
   const isStale = status === 'stale' || status === 'noRecentUpdate';
-  const drift = isStale ? null : estimateDrift(fix, trail, Date.parse(fix.recordedAt));
+  const drift = isStale ? null : estimateDrift(fix, trail, getFixTimeMs(fix));
   return {
     balloon: {
       lat: fix.lat,

@@ -56,9 +56,14 @@ it('opens typed coordinates when the clipboard is empty', async () => {
   expect(screen.getByText('Pasted position')).toBeVisible();
 });
 
-it('names the cause beside invalid text, and keeps the text', async () => {
+it('names the cause beside invalid text', async () => {
   await renderApp();
   await submitText('99.123, 8.813');
   expect(screen.getByText(/out of range/)).toBeVisible();
+});
+
+it('keeps invalid text for correction', async () => {
+  await renderApp();
+  await submitText('99.123, 8.813');
   expect(screen.getByDisplayValue('99.123, 8.813')).toBeVisible();
 });

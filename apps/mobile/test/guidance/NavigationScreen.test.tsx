@@ -167,9 +167,13 @@ describe('while guiding', () => {
 });
 
 describe('at the end of the route', () => {
-  it('shows the distance on foot, and still the route source', async () => {
+  it('shows the distance on foot', async () => {
     await driveToRouteEnd();
     expect(screen.getByRole('summary')).toHaveTextContent(/^250\smContinue on foot$/);
+  });
+
+  it('still shows the route source', async () => {
+    await driveToRouteEnd();
     expect(screen.getByText('Server')).toBeVisible();
   });
 

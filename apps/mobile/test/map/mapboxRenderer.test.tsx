@@ -228,7 +228,7 @@ describe('markers', () => {
   const createVehicle = (lat: number, headingDeg = 0) =>
     createMarkers({ ownPosition: { lat, lon: 9, headingDeg }, ownMarker: 'vehicle' }, false)[0];
 
-  function glideHalfway(from, to) {
+  function animateHalfway(from, to) {
     jest.useFakeTimers();
     const { result, rerender } = renderHook(useGlidingPose, { initialProps: from });
     rerender(to);
@@ -250,11 +250,11 @@ describe('markers', () => {
   });
 
   it('glide between fixes', () => {
-    expect(glideHalfway(createVehicle(50), createVehicle(51)).lat).toBeCloseTo(50.5, 1);
+    expect(animateHalfway(createVehicle(50), createVehicle(51)).lat).toBeCloseTo(50.5, 1);
   });
 
   it('turn the short way through north', () => {
-    expect(glideHalfway(createVehicle(50, 350), createVehicle(50, 10)).headingDeg).toBeCloseTo(
+    expect(animateHalfway(createVehicle(50, 350), createVehicle(50, 10)).headingDeg).toBeCloseTo(
       360,
       -1,
     );

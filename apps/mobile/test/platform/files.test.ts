@@ -79,11 +79,14 @@ describe('region storage', () => {
     expect(() => file.readBytes(0, 1)).toThrow('closed');
   });
 
-  it('deletes a file, and allows deleting it again', async () => {
+  it('deletes a file', async () => {
     await copyBundledBytes();
     await storage.deleteFile('hesse.a.db');
-    await storage.deleteFile('hesse.a.db');
     expect(await storage.listFiles()).toEqual([]);
+  });
+
+  it('allows deleting a file that does not exist', async () => {
+    await expect(storage.deleteFile('absent.db')).resolves.toBeUndefined();
   });
 
   it('computes the checksum off the JavaScript thread', async () => {

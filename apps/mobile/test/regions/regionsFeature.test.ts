@@ -264,12 +264,18 @@ describe('installed package', () => {
     expect(getVersions(await launchFeature())).toEqual([]);
   });
 
-  it('throws to the caller at a corrupt page, and is then withdrawn', async () => {
+  it('throws to the caller at a corrupt page', async () => {
     const regions = await launchWithDownload();
     corruptFiles(services);
     expect(() => regions.store.getState().packages[0].findLines(VIEWPORT)).toThrow(
       RegionPackageError,
     );
+  });
+
+  it('is closed after a corrupt page', async () => {
+    const regions = await launchWithDownload();
+    corruptFiles(services);
+    expect(() => regions.store.getState().packages[0].findLines(VIEWPORT)).toThrow();
     await flushPromises();
     expect(getOpenRegions(regions)).toEqual([]);
   });

@@ -159,10 +159,15 @@ describe('expiry', () => {
 });
 
 describe('stopping', () => {
-  it('asks first, and says that the crew will lose the position', async () => {
-    const { services } = await renderShareScreen();
+  it('says that the crew will lose the position', async () => {
+    await renderShareScreen();
     await pressButton('Stop sharing');
     expect(screen.getByText(/Your crew will lose your position/)).toBeVisible();
+  });
+
+  it('keeps the share until the pilot confirms', async () => {
+    const { services } = await renderShareScreen();
+    await pressButton('Stop sharing');
     expect(services.fakeRelay.shares.size).toBe(1);
   });
 

@@ -38,7 +38,7 @@ export function createBalloonMarker(
     });
   }
 
-  function glideTo(target: LatLon): void {
+  function animateTo(target: LatLon): void {
     const origin = marker.getLngLat();
     const startTimeMs = performance.now();
 
@@ -63,7 +63,7 @@ export function createBalloonMarker(
       artwork.replaceChildren(createBalloonSvg(BALLOON_PALETTES[palette]));
       element.dataset.status = source === 'textMessage' ? 'fixed' : palette;
       flag.hidden = !fix.isLanded;
-      glideTo(fix);
+      animateTo(fix);
     },
   };
 }

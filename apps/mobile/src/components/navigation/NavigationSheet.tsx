@@ -1,5 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import House from 'lucide-react-native/icons/house';
+import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,15 +8,17 @@ import { StyleSheet, View } from 'react-native';
 import { isGuided, isPastRoute, type NavSession } from '../../features/guidance';
 import { useFeatures } from '../../hooks';
 import { spacing } from '../../theme';
-import { Badge, Button, Skeleton, Text } from '../../ui';
+import { Badge, Button, Skeleton, Text, type IconComponent } from '../../ui';
 import { BalloonStatusRow } from './BalloonStatusRow';
 import { TripSummary } from './TripSummary';
 
 function AnotherWayInButton({
   session,
+  icon,
   onDetour,
 }: {
   session: NavSession;
+  icon?: IconComponent;
   onDetour?: () => void;
 }): ReactElement {
   const { t } = useTranslation('guidance');
@@ -23,6 +26,7 @@ function AnotherWayInButton({
   return (
     <Button
       variant="secondary"
+      icon={icon}
       label={t('control.anotherWayIn')}
       isBusy={session.pendingRequest?.reason === 'anotherWayIn'}
       isDisabled={session.status === 'offRoute'}
@@ -128,7 +132,7 @@ export function NavigationDetails({
   return (
     <>
       {isDriving && <BalloonStatusRow session={session} />}
-      {isDriving && <AnotherWayInButton session={session} onDetour={onDetour} />}
+      {isDriving && <AnotherWayInButton session={session} icon={Route} onDetour={onDetour} />}
       <Button
         variant="secondary"
         icon={ExternalLink}

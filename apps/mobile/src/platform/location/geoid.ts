@@ -10,14 +10,14 @@ export function getGeoidHeightM({ lat, lon }: LatLon): number {
   const rowIndex = Math.min(Math.floor(lat + 90), 179);
   const columnIndex = Math.min(Math.floor(lon + 180), 359);
   const getRowHeightM = (row: number[] = []): number =>
-    interpolate(row[columnIndex] ?? 0, row[columnIndex + 1] ?? 0, lon + 180 - columnIndex);
-  return interpolate(
+    interpolateLinearly(row[columnIndex] ?? 0, row[columnIndex + 1] ?? 0, lon + 180 - columnIndex);
+  return interpolateLinearly(
     getRowHeightM(geoidGrid[rowIndex]),
     getRowHeightM(geoidGrid[rowIndex + 1]),
     lat + 90 - rowIndex,
   );
 }
 
-function interpolate(start: number, end: number, fraction: number): number {
+function interpolateLinearly(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }

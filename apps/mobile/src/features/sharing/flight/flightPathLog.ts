@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import type { AppendOnlyFile } from '../../../services/AppendOnlyFile';
 import type { FlightPathPoint } from './flightPathPoint';
 
@@ -20,20 +22,12 @@ export interface FlightPathLog {
 
 /** Operations reach `file` in the order of their calls. */
 export function createFlightPathLog(file: AppendOnlyFile): FlightPathLog {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    // A failure rejects its own caller's promise and does not block the next operation.
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
-
+  const mutex = new Mutex();
   return {
-    readPoints: () => enqueueOperation(async () => parseRecords(await file.readText())),
+    readPoints: () => mutex.runExclusive(async () => parseRecords(await file.readText())),
     appendPoints: (points) =>
-      enqueueOperation(() => file.appendText(points.map(formatRecord).join(''))),
-    deletePoints: () => enqueueOperation(() => file.deleteFile()),
+      mutex.runExclusive(() => file.appendText(points.map(formatRecord).join(''))),
+    deletePoints: () => mutex.runExclusive(() => file.deleteFile()),
   };
 }
 
