@@ -12,10 +12,9 @@ export function openFileByteSource(path: string): FileByteSource {
     name: path,
     byteLength: fstatSync(descriptor).size,
     readBytes(offset, length) {
-      // A cached page keeps its buffer alive, so the buffer must not come from Node's shared pool.
-      const bytes = Buffer.allocUnsafeSlow(length);
+      const bytes = new Uint8Array(length);
       const readCount = readSync(descriptor, bytes, 0, length, offset);
-      return new Uint8Array(bytes.buffer, bytes.byteOffset, readCount);
+      return readCount < length ? bytes.subarray(0, readCount) : bytes;
     },
     close: () => closeSync(descriptor),
   };

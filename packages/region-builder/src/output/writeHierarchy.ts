@@ -16,7 +16,7 @@ import { getPageCount, getPageRange } from './pageRanges.js';
 type Page = PageColumns<typeof HIERARCHY_PAGE>;
 
 /** Each tier of the core has this many times the nodes of the tier above it. */
-const TIER_RATIO = 8;
+const TIER_RATIO = 4;
 
 /**
  * The top of a hierarchy is spread over the whole region, and every route reads it. So core nodes

@@ -30,8 +30,8 @@ export function readHeader(source: ByteSource): PackageHeader {
 }
 
 /** Pages that are read in succession are mostly near each other, and so share one read. */
-const REFERENCES_PER_BLOCK = 256;
-const CACHED_BLOCK_COUNT = 16;
+const REFERENCES_PER_BLOCK = 64;
+const CACHED_BLOCK_COUNT = 64;
 
 /** Reads and verifies the pages of one section. */
 export class PageReader<Schema extends PageSchema> {
