@@ -45,6 +45,7 @@ export function getTurnAction(data: RegionData, junction: Junction): Action | nu
 function getRampAction({ approach, exit, otherBranches }: Junction): Action | null {
   const from = approach.wayType;
   const to = exit.link.wayType;
+  if (!from.isRamp && !to.isRamp) return null;
   const choices = otherBranches.filter(isEnterable);
   const isSlight = Math.abs(exit.angleDeg) <= MAX_SLIGHT_ANGLE_DEG;
   if (isCarriageway(from) && to.isRamp) {

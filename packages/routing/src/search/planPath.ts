@@ -27,7 +27,8 @@ export function searchWithHierarchy(problem: SearchProblem, request: RouteReques
   const targets = problem.blocks.size > 0 ? removeEnclosedTargets(problem) : problem.targets;
   const reducedProblem = { ...problem, targets };
   const distanceKm = getDistanceM(request.from, request.to) / 1000;
-  const search = new LinkSearch(reducedProblem, new HierarchyHeuristic(reducedProblem));
+  const heuristic = new HierarchyHeuristic(reducedProblem, distanceKm);
+  const search = new LinkSearch(reducedProblem, heuristic);
   return search.findPath(BASE_SETTLED_LIMIT + SETTLED_LIMIT_PER_KM * distanceKm);
 }
 

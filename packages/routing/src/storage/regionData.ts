@@ -17,7 +17,7 @@ export interface LinkPage extends Columns<typeof LINK_PAGE> {
 export interface HierarchyPage extends Columns<typeof HIERARCHY_PAGE> {
   /** Per search: the cost from each vertex to a target over downward arcs only. */
   downwardCosts: Int32Array;
-  /** Per search: the cost from each vertex to a target, or `UNKNOWN_POTENTIAL`. */
+  /** Per search: the cost from each vertex to a target, or `~lowerBound` while that is unknown. */
   potentials: Int32Array;
 }
 
@@ -40,7 +40,7 @@ export interface RegionData {
   profiles: ProfileData[];
 }
 
-export const UNKNOWN_POTENTIAL = -1;
+const UNKNOWN_POTENTIAL = ~0;
 /** With the header and the page tables of a state, a package then holds less than 32 MB. */
 const DEFAULT_CACHE_SIZE_BYTES = 30_000_000;
 
