@@ -4,9 +4,8 @@ import compression from 'compression';
 import express from 'express';
 import { ApiErrorFilter } from '../common/api-error.filter.js';
 import { MAX_BODY_BYTES } from '../common/limits.js';
-import { validationPipe } from '../common/validation.pipe.js';
 import type { Config } from '../config/config.js';
-import { createRateLimits } from './rate-limits.js';
+import { addRateLimits } from './rate-limits.js';
 import { createViewerHeaders, setCommonHeaders } from './security-headers.js';
 
 const PREFLIGHT_MAX_AGE_S = 7_200;
@@ -24,7 +23,7 @@ export function configureHttp(app: NestExpressApplication, config: Config): void
   app.use(['/s', '/assets'], createViewerHeaders(config), compression());
   // Any origin may call the API: it has no cookies, so a page gains nothing from its visitor.
   app.enableCors({ maxAge: PREFLIGHT_MAX_AGE_S, exposedHeaders: ['Retry-After', 'Content-Range'] });
-  app.use(createRateLimits(config));
+  addRateLimits(app.getHttpAdapter().getInstance(), config);
   // Every body is read as JSON, so that a wrong Content-Type cannot make it count as absent.
   app.useBodyParser('json', { limit: MAX_BODY_BYTES, type: () => true });
   app.use(
@@ -35,6 +34,5 @@ export function configureHttp(app: NestExpressApplication, config: Config): void
     }),
   );
 
-  app.useGlobalPipes(validationPipe);
   app.useGlobalFilters(new ApiErrorFilter());
 }

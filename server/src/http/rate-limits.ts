@@ -1,5 +1,5 @@
-import { type Request, type RequestHandler, Router } from 'express';
-import { type Options, rateLimit } from 'express-rate-limit';
+import type { Express, Request, RequestHandler } from 'express';
+import { ipKeyGenerator, MemoryStore, type Options } from 'express-rate-limit';
 import { ApiError } from '../common/api-error.js';
 import { hashSecret } from '../common/hash.js';
 import type { Config } from '../config/config.js';
@@ -8,20 +8,30 @@ import { getBearerToken } from '../shares/bearer-token.decorator.js';
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
-/** Counts per client address (per /56 network for IPv6) unless `options` has a `keyGenerator`. */
+interface Limit {
+  limit: number;
+  windowMs: number;
+  getKey?: (request: Request) => string;
+}
+
+/** The client address, or its /56 network for IPv6. */
+function getAddressKey(request: Request): string {
+  return ipKeyGenerator(request.ip ?? '');
+}
+
+/** Uses the library's store only: its middleware allocates a tenth of a whole upload's memory. */
 function createLimiter(
   description: string,
-  options: Pick<Options, 'limit' | 'windowMs'> & Partial<Options>,
+  { limit, windowMs, getKey = getAddressKey }: Limit,
 ): RequestHandler {
-  return rateLimit({
-    ...options,
-    legacyHeaders: false,
-    standardHeaders: 'draft-7',
-    // The library's configuration checks print client addresses.
-    validate: false,
-    handler: (_request, _response, next) =>
-      next(new ApiError('rate_limited', `The limit is ${options.limit} ${description}`)),
-  });
+  const store = new MemoryStore();
+  store.init({ windowMs } as Options);
+  return async (request, response, next) => {
+    const { totalHits, resetTime } = await store.increment(getKey(request));
+    if (totalHits <= limit) return next();
+    response.setHeader('Retry-After', Math.ceil((Number(resetTime) - Date.now()) / 1000));
+    next(new ApiError('rate_limited', `The limit is ${limit} ${description}`));
+  };
 }
 
 /** Includes the token, so that a viewer, who knows only the ID, cannot use up the pilot's quota. */
@@ -29,8 +39,8 @@ function getUploaderKey(request: Request): string {
   return hashSecret(`${request.params.id} ${getBearerToken(request)}`);
 }
 
-export function createRateLimits(config: Config): Router {
-  return Router()
+export function addRateLimits(app: Express, config: Config): void {
+  app
     .use(
       createLimiter('requests per minute and address', {
         limit: config.REQUEST_LIMIT_PER_MINUTE,
@@ -49,7 +59,7 @@ export function createRateLimits(config: Config): Router {
       createLimiter('fixes per minute and share', {
         limit: config.FIX_LIMIT_PER_MINUTE,
         windowMs: MINUTE_MS,
-        keyGenerator: getUploaderKey,
+        getKey: getUploaderKey,
       }),
     )
     .post(

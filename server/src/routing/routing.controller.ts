@@ -1,9 +1,10 @@
 import { gunzipSync } from 'node:zlib';
 import { type RouteRequest, ROUTING_ERROR_CODES } from '@downwind/routing';
-import { Body, Controller, HttpCode, HttpStatus, Post, Res } from '@nestjs/common';
+import { Controller, HttpCode, HttpStatus, Post, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { ApiErrorResponses } from '../common/api-error.js';
+import { ValidBody } from '../common/valid-body.decorator.js';
 import { routeRequestSchema, routeSchema } from './routing.dto.js';
 import { RoutingService } from './routing.service.js';
 
@@ -16,7 +17,7 @@ export class RoutingController {
   @ApiOkResponse({ description: 'The best route for the profile.', standardSchema: routeSchema })
   @ApiErrorResponses('invalid_request', ...ROUTING_ERROR_CODES)
   async getRoute(
-    @Body({ schema: routeRequestSchema }) request: RouteRequest,
+    @ValidBody(routeRequestSchema) request: RouteRequest,
     @Res() response: Response,
   ): Promise<void> {
     const gzippedJson = await this.routingService.getGzippedRoute(request);

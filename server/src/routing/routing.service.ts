@@ -82,13 +82,18 @@ export class RoutingService implements OnApplicationBootstrap, OnApplicationShut
     if (waitedMs > maxWaitMs) {
       throw new ApiError('service_unavailable', `No route worker was free within ${maxWaitMs} ms`);
     }
-    const signal = AbortSignal.timeout(Math.ceil(ROUTE_TIMEOUT_MS - waitedMs));
+    // `AbortSignal.timeout` cannot be canceled, so every request would stay in memory until then.
+    const controller = new AbortController();
+    const { signal } = controller;
+    const timeout = setTimeout(() => controller.abort(), ROUTE_TIMEOUT_MS - waitedMs);
     try {
       return await this.pool.run(request, { signal });
     } catch (error) {
       if (!signal.aborted) throw error;
       logError('Route request timed out', error);
       throw new ApiError('service_unavailable', `No route was found within ${ROUTE_TIMEOUT_MS} ms`);
+    } finally {
+      clearTimeout(timeout);
     }
   }
 

@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Param, Post } from '@nestjs/common';
+import { Controller, Delete, Get, HttpCode, HttpStatus, Param, Post } from '@nestjs/common';
 import {
   ApiBearerAuth,
   ApiCreatedResponse,
@@ -6,6 +6,7 @@ import {
   ApiOkResponse,
 } from '@nestjs/swagger';
 import { ApiErrorResponses } from '../common/api-error.js';
+import { ValidBody } from '../common/valid-body.decorator.js';
 import { BearerToken } from './bearer-token.decorator.js';
 import {
   type CreatedShare,
@@ -27,7 +28,7 @@ export class SharesController {
   @ApiCreatedResponse({ description: 'The new share.', standardSchema: createdShareSchema })
   @ApiErrorResponses('invalid_request', 'share_id_in_use')
   createShare(
-    @Body({ schema: createShareRequestSchema.optional() }) request?: CreateShareRequest,
+    @ValidBody(createShareRequestSchema.optional()) request?: CreateShareRequest,
   ): Promise<CreatedShare> {
     return this.sharesService.createShare(request?.id);
   }
@@ -47,7 +48,7 @@ export class SharesController {
   uploadFix(
     @Param('id') id: string,
     @BearerToken() writeToken: string,
-    @Body({ schema: fixUploadSchema }) upload: FixUpload,
+    @ValidBody(fixUploadSchema) upload: FixUpload,
   ): Promise<void> {
     return this.sharesService.saveFix(id, writeToken, upload);
   }

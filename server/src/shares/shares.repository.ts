@@ -123,8 +123,9 @@ export class SharesRepository {
   /** Those of `idHashes` that belong to no share. */
   async findAbsentHashes(idHashes: string[]): Promise<string[]> {
     const rows = await this.query<{ idHash: string }>(
-      'SELECT unnest($1::text[]) AS "idHash" EXCEPT SELECT id_hash FROM shares',
-      [idHashes],
+      `SELECT unnest(string_to_array($1, ',')) AS "idHash" EXCEPT SELECT id_hash FROM shares`,
+      // pg would escape each element of an array, which blocks the relay for thousands of hashes.
+      [idHashes.join()],
     );
     return rows.map((row) => row.idHash);
   }
