@@ -10,8 +10,9 @@ export interface RegionWindow {
   toleranceDeg: number;
 }
 
-const THROUGH_LINES: MapLineClass[] = ['motorway', 'major', 'river', 'railway', 'ferry'];
-const LOCAL_LINES: MapLineClass[] = [...THROUGH_LINES, 'minor', 'firmTrack', 'softTrack'];
+/** A package indexes these apart from the other ways. One more class would make it read them all. */
+const THROUGH_LINES: MapLineClass[] = ['motorway', 'major', 'river', 'railway'];
+const LOCAL_LINES: MapLineClass[] = [...THROUGH_LINES, 'ferry', 'minor', 'firmTrack', 'softTrack'];
 
 interface DetailLevel {
   minZoom: number;
