@@ -6,7 +6,7 @@ import { planPath, searchWithHierarchy } from './search/planPath.js';
 import { openRegionData } from './storage/regionData.js';
 
 export interface RegionPackageOptions {
-  /** Memory for decoded pages that is kept between calls. 30 MB by default. */
+  /** Memory for pages that is kept between calls. 30 MB by default. */
   cacheSizeBytes?: number;
 }
 

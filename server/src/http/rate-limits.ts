@@ -19,7 +19,7 @@ function getAddressKey(request: Request): string {
   return ipKeyGenerator(request.ip ?? '');
 }
 
-/** Uses the library's store only: its middleware allocates a tenth of a whole upload's memory. */
+/** Uses the library's store only: its middleware's allocations lengthen the relay's p99. */
 function createLimiter(
   description: string,
   { limit, windowMs, getKey = getAddressKey }: Limit,
