@@ -37,7 +37,6 @@ export function Page({ title, onBack, headerAction, footer, children }: PageProp
   const isFooterPinned = footer !== undefined && canPinFooter;
   return (
     <MaxFontScaleContext value={maxFontScale}>
-      {' '}
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.page, safeArea, { backgroundColor: colors.background }]}
